@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './coach';
+export * from './common';
+export * from './stats';
+export * from './uploads';

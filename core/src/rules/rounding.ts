@@ -1,0 +1,19 @@
+/**
+ * numerator ÷ denominator to 2 decimals, half away from zero, decided on integers.
+ * Every figure that is shown passes through here exactly once.
+ */
+export function rounded(numerator: number, denominator: number): number {
+  const hundredths = Math.floor(
+    (Math.abs(numerator) * 200 + denominator) / (denominator * 2),
+  );
+  return (numerator < 0 && hundredths > 0 ? -hundredths : hundredths) / 100;
+}
+
+/** What a rounded total has over the sum of its rounded parts. Only thirds (LGS) leave a gap. */
+export function roundingGap(total: number, parts: readonly number[]): number {
+  const hundredths = parts.reduce(
+    (left, part) => left - Math.round(part * 100),
+    Math.round(total * 100),
+  );
+  return rounded(hundredths, 100);
+}
