@@ -1,0 +1,69 @@
+import { SUBJECT_KEYS, type SubjectKey } from '../exams';
+import { foldLetters } from '../text';
+import type { Cell, Cells } from './types';
+
+/** Doğru (correct), Yanlış (wrong), Boş (blank). */
+export const PARTS = ['D', 'Y', 'B'] as const;
+export type Part = (typeof PARTS)[number];
+
+/** What a header stands for. */
+export type Field = 'studentNo' | `${SubjectKey}_${Part}`;
+
+/** The one spelling of a header: plain small letters and digits, with nothing between its parts. */
+function normalHeader(cell: Cell | undefined): string {
+  return typeof cell === 'string'
+    ? foldLetters(cell).replace(/[_.:\p{Pd}]/gu, '')
+    : '';
+}
+
+/** A bare "No" is not among them: it is often the row's number. */
+const STUDENT_NO_HEADERS = [
+  'Öğrenci No',
+  'Öğrenci Numarası',
+  'Öğr.No',
+  'Ö.No',
+  'Okul No',
+  'Numara',
+  'Numarası',
+  'student number',
+  'studentNo',
+];
+
+export function countFields(key: SubjectKey): Field[] {
+  return PARTS.map((part): Field => `${key}_${part}`);
+}
+
+const FIELDS = new Map<string, Field>([
+  ...STUDENT_NO_HEADERS.map(name => [normalHeader(name), 'studentNo'] as const),
+  ...SUBJECT_KEYS.flatMap(countFields).map(
+    field => [normalHeader(field), field] as const,
+  ),
+]);
+
+export function fieldOf(cell: Cell | undefined): Field | undefined {
+  return typeof cell === 'string' && !/^\d/.test(cell)
+    ? FIELDS.get(normalHeader(cell))
+    : undefined;
+}
+
+/** How many cells of a row are known headers, of any exam type. */
+export function knownHeaders(cells: Cells): number {
+  let known = 0;
+  for (const cell of cells.values()) if (fieldOf(cell)) known++;
+  return known;
+}
+
+/** One known word can stand in a title or a class list; two make a header. */
+export function isHeader(cells: Cells): boolean {
+  return knownHeaders(cells) >= 2;
+}
+
+/** Publishers put the subjects on one row, and a bare "D Y N" under each. */
+export function isStackedHeader(cells: Cells): boolean {
+  const names = [...cells.values()].map(normalHeader);
+  return names.some((name, at) =>
+    /^(d|dog|dogru)(y|yan|yanlis)(b|bos)?(n|net)?$/.test(
+      name.startsWith('dy') ? name : name + (names[at + 1] ?? ''),
+    ),
+  );
+}

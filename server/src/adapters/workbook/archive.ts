@@ -1,0 +1,43 @@
+import { crc32, inflateRawSync } from 'node:zlib';
+import { WORKBOOK_LIMITS } from '@exam-results/core/constants';
+import { fromBufferPromise, type Entry } from 'yauzl';
+import { BadFile } from './bad-file';
+
+/** A workbook's files by their path, in small letters. */
+export type Parts = ReadonlyMap<string, Buffer>;
+
+const MOST_PARTS = 2000;
+const STORED = 0;
+
+/** Stops at `room` bytes, whatever size the archive declares. */
+function inflate(packed: Buffer, room: number): Buffer {
+  try {
+    return inflateRawSync(packed, { maxOutputLength: room + 1 });
+  } catch (error) {
+    throw error instanceof RangeError
+      ? new BadFile('unpacked_too_large')
+      : error;
+  }
+}
+
+export async function unpack(file: Buffer): Promise<Parts> {
+  const zip = await fromBufferPromise(file);
+  if (zip.entryCount > MOST_PARTS) throw new BadFile('workbook_too_complex');
+  const parts = new Map<string, Buffer>();
+  let room: number = WORKBOOK_LIMITS.unpackedBytes;
+  for await (const entry of zip.eachEntry() as AsyncIterable<Entry>) {
+    if (entry.isEncrypted()) throw new BadFile('file_encrypted');
+    const { fileDataStart: start } = await zip.readLocalFileHeaderPromise(
+      entry,
+      { minimal: true },
+    );
+    const packed = file.subarray(start, start + entry.compressedSize);
+    const part =
+      entry.compressionMethod === STORED ? packed : inflate(packed, room);
+    room -= part.length;
+    if (room < 0) throw new BadFile('unpacked_too_large');
+    if (crc32(part) !== entry.crc32) throw new BadFile('file_damaged');
+    parts.set(entry.fileName.toLowerCase(), part);
+  }
+  return parts;
+}

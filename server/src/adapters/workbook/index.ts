@@ -1,0 +1,26 @@
+import { WORKBOOK_LIMITS } from '@exam-results/core/constants';
+import type { ExamType } from '@exam-results/core/rules';
+import { refusal, type SheetOutcome } from '@exam-results/core/sheet';
+import { ReaderPool } from './pool';
+import { writeWorkbook } from './write';
+
+export interface Workbooks {
+  /** A bad file is an outcome, never an exception. */
+  read(file: Uint8Array, type: ExamType): Promise<SheetOutcome>;
+  /** One sheet, whose first row is the header. */
+  write(rows: (string | number | null)[][]): Promise<Buffer>;
+  close(): Promise<void>;
+}
+
+/** `workerFile` is the bundle of `worker.ts`. Its thread keeps the process alive until `close`. */
+export function openWorkbooks(workerFile: URL | string): Workbooks {
+  const pool = new ReaderPool(workerFile);
+  return {
+    read: async (file, type) =>
+      file.byteLength > WORKBOOK_LIMITS.bytes
+        ? refusal('file_too_large')
+        : pool.run({ file, type }),
+    write: writeWorkbook,
+    close: () => pool.close(),
+  };
+}

@@ -1,0 +1,20 @@
+/** saxen ships no types. These cover what `xml.ts` uses. */
+declare module 'saxen' {
+  export function decode(text: string): string;
+
+  export class Parser {
+    on(
+      event: 'openTag',
+      handler: (
+        name: string,
+        attributes: () => Record<string, string | undefined>,
+      ) => void,
+    ): this;
+    on(
+      event: 'closeTag' | 'text' | 'cdata' | 'warn',
+      handler: (value: string) => void,
+    ): this;
+    parse(xml: string): void;
+    stop(): void;
+  }
+}

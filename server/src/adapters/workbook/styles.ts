@@ -1,0 +1,40 @@
+import { isDateFormat, isPercentFormat } from 'numfmt';
+import { eachElement } from './xml';
+
+/** The ids of the built-in percentage, date and time formats (ECMA-376 part 1, 18.8.30). */
+const BUILT_IN = [
+  [9, 10],
+  [14, 22],
+  [27, 36],
+  [45, 47],
+  [50, 58],
+  [67, 68],
+  [71, 81],
+] as const;
+
+function disguises(id: number, code: string | undefined): boolean {
+  return code === undefined
+    ? BUILT_IN.some(([first, last]) => id >= first && id <= last)
+    : isDateFormat(code) || isPercentFormat(code);
+}
+
+/**
+ * The styles under which the stored number is not what the teacher sees: "12 January" is stored as
+ * 12 or 46034, and "100%" as 1.
+ */
+export function disguisingStyles(xml: Buffer): Set<number> {
+  const codes = new Map<number, string | undefined>();
+  const formats: number[] = [];
+  eachElement(xml, (tag, { numFmtId, formatCode }, parent) => {
+    if (tag === 'numFmt' && parent === 'numFmts')
+      codes.set(Number(numFmtId), formatCode);
+    if (tag === 'xf' && parent === 'cellXfs')
+      formats.push(Number(numFmtId ?? 0));
+  });
+  const disguising = new Set(
+    [...new Set(formats)].filter(id => disguises(id, codes.get(id))),
+  );
+  return new Set(
+    formats.flatMap((id, style) => (disguising.has(id) ? style : [])),
+  );
+}

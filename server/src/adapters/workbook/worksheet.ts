@@ -1,0 +1,145 @@
+import {
+  MOST_SHEET_ROWS,
+  UNREADABLE,
+  type Cell,
+  type Cells,
+  type Range,
+  type Sheet,
+} from '@exam-results/core/sheet';
+import { BadFile } from './bad-file';
+import { storedText, TextRuns } from './strings';
+import { walk, type Attributes, type Visitor } from './xml';
+
+/** What the cells of every sheet depend on. */
+export interface Book {
+  strings: readonly (string | undefined)[];
+  disguisingStyles: ReadonlySet<number>;
+  /** The writer asks for every formula to be calculated when the file is opened. */
+  calculatesOnLoad: boolean;
+}
+
+const LAST_ROW = 2 ** 20;
+const LAST_COLUMN = 2 ** 14;
+
+function checked(position: number, last: number): number {
+  if (Number.isInteger(position) && position >= 1 && position <= last)
+    return position;
+  throw new BadFile('file_damaged');
+}
+
+/** "AB12" is row 12 of column 28. */
+function positionOf(address: string): { row: number; column: number } {
+  let column = 0;
+  let at = 0;
+  for (; address.charCodeAt(at) >= 65; at++)
+    column = column * 26 + (address.charCodeAt(at) & 31);
+  return { row: Number(address.slice(at)), column };
+}
+
+function rangeOf(reference: string): Range {
+  const [from = '', to = from] = reference.split(':');
+  const { row: top, column: left } = positionOf(from);
+  const { row: bottom, column: right } = positionOf(to);
+  return { top, left, bottom, right };
+}
+
+/** Collects the cells that hold something. The sheet's declared size is often wrong, and is not read. */
+class Collector implements Visitor {
+  readonly rows = new Map<number, Cells>();
+  readonly merges: Range[] = [];
+  readonly zeroFormulas: { cells: Cells; column: number }[] = [];
+  hasOtherFormulas = false;
+  done = false;
+
+  private readonly runs = new TextRuns();
+  private row = 0;
+  private column = 0;
+  private cell: Attributes = {};
+  private isFormula = false;
+  private inData = false;
+
+  constructor(private readonly book: Book) {}
+
+  open(tag: string, attributes: () => Attributes): void {
+    if (!this.inData) {
+      this.inData = tag === 'sheetData';
+      if (tag === 'mergeCell')
+        this.merges.push(rangeOf(attributes().ref ?? ''));
+    } else if (tag === 'c') {
+      this.cell = attributes();
+      this.isFormula = false;
+      // An address may be left out, and then follows from the one before.
+      if (this.cell.r)
+        ({ row: this.row, column: this.column } = positionOf(this.cell.r));
+      else this.column++;
+    } else if (tag === 'row') {
+      this.row = Number(attributes().r ?? this.row + 1);
+      this.column = 0;
+    } else if (tag === 'f') {
+      this.isFormula = true;
+    } else {
+      this.runs.open(tag);
+    }
+  }
+
+  text(text: string): void {
+    this.runs.text(text);
+  }
+
+  close(tag: string): void {
+    this.runs.close(tag);
+    if (tag === 'sheetData') this.inData = false;
+    if (tag !== 'c' || !this.inData) return;
+    const value = this.valueOf(this.runs.take());
+    if (value !== undefined) this.keep(value);
+  }
+
+  private valueOf(stored: string | undefined): Cell | undefined {
+    const { t: type = 'n', s: style = 0 } = this.cell;
+    if (stored !== undefined && (type === 'str' || type === 'inlineStr'))
+      return storedText(stored);
+    if (!stored?.trim())
+      return this.isFormula || type === 'e' ? UNREADABLE : undefined;
+    const number = Number(stored);
+    if (type === 's') {
+      if (!(number in this.book.strings)) throw new BadFile('file_damaged');
+      return this.book.strings[number];
+    }
+    return type === 'n' &&
+      Number.isFinite(number) &&
+      !this.book.disguisingStyles.has(Number(style))
+      ? number
+      : UNREADABLE;
+  }
+
+  private keep(value: Cell): void {
+    const column = checked(this.column, LAST_COLUMN);
+    let cells = this.rows.get(this.row);
+    if (!cells) {
+      cells = new Map();
+      this.rows.set(checked(this.row, LAST_ROW), cells);
+      this.done = this.rows.size > MOST_SHEET_ROWS;
+    }
+    if (cells.has(column)) throw new BadFile('file_damaged');
+    cells.set(column, value);
+    if (!this.isFormula) return;
+    if (value === 0) this.zeroFormulas.push({ cells, column });
+    else this.hasOtherFormulas = true;
+  }
+}
+
+export function readWorksheet(name: string, xml: Buffer, book: Book): Sheet {
+  const sheet = new Collector(book);
+  walk(xml, sheet);
+  // A writer that cannot calculate stores 0 for every formula, and leaves the work to Excel.
+  if (book.calculatesOnLoad && !sheet.hasOtherFormulas) {
+    for (const { cells, column } of sheet.zeroFormulas)
+      cells.set(column, UNREADABLE);
+  }
+  return {
+    name,
+    rows: new Map([...sheet.rows].sort(([a], [b]) => a - b)),
+    merges: sheet.merges,
+    truncated: sheet.done,
+  };
+}
