@@ -1,0 +1,22 @@
+import type { Kysely } from 'kysely';
+import type { Tables } from './tables';
+
+export type Engine = 'sqlite' | 'postgres';
+export type Queries = Kysely<Tables>;
+export type Work<T> = (db: Queries) => Promise<T>;
+
+export interface Database {
+  readonly engine: Engine;
+  /** For a read that is a single statement. */
+  readonly direct: Queries;
+  /** Runs reads against one snapshot. */
+  read<T>(work: Work<T>): Promise<T>;
+  /**
+   * Runs one transaction, alone among the writes of every process, and resolves once it is on the
+   * disk. The work must wait for nothing but its queries.
+   */
+  write<T>(work: Work<T>): Promise<T>;
+  /** Rewrites the database's files so that they hold nothing that was deleted before the call. */
+  compact(): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,24 @@
+import Sqlite from 'better-sqlite3';
+
+/** How long a write waits for another process's write or compaction. */
+const BUSY_MS = 30_000;
+
+export function connect(file: string): Sqlite.Database {
+  const connection = new Sqlite(file, {
+    timeout: BUSY_MS,
+    fileMustExist: true,
+  });
+  try {
+    connection.exec(`
+      pragma journal_mode = wal;
+      pragma synchronous = full;
+      pragma foreign_keys = on;
+      pragma cache_size = -32000;
+      pragma journal_size_limit = 67108864;
+    `);
+    return connection;
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+}

@@ -1,0 +1,19 @@
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export interface Clock {
+  /** The instant `offsetMs` from now, as stored: ISO text in UTC, which sorts by time. */
+  instant(offsetMs?: number): string;
+  /** The calendar day in the institution's time zone. */
+  today(): string;
+}
+
+export function clockIn(timeZone: string, now: () => number = Date.now): Clock {
+  // Swedish writes dates as 2026-10-17.
+  const days = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short' });
+  return {
+    instant: (offsetMs = 0) => new Date(now() + offsetMs).toISOString(),
+    today: () => days.format(now()),
+  };
+}
