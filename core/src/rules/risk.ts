@@ -69,7 +69,10 @@ export function analyse(
     });
   }
   if (drop) reasons.push(drop);
-  if (missed) reasons.push({ code: 'missed_exam', ...missed });
+  if (missed) {
+    const { examId, examName, date } = missed;
+    reasons.push({ code: 'missed_exam', examId, examName, date });
+  }
   if (low.length > 0) reasons.push({ code: 'low_subject', subjects: low });
   return { status, slope, subjects, reasons };
 }

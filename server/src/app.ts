@@ -1,0 +1,103 @@
+import { okSchema } from '@exam-results/core/contract';
+import helmet from '@fastify/helmet';
+import Fastify, { LogController } from 'fastify';
+import {
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type { Context } from './context';
+import { accountRoutes } from './features/accounts/routes';
+import { authRoutes } from './features/auth/routes';
+import { coachRoutes } from './features/coach/routes';
+import { erasureRoutes } from './features/erasure/routes';
+import { examRoutes } from './features/exams/routes';
+import { sectionRoutes } from './features/sections/routes';
+import { statsRoutes } from './features/stats/routes';
+import { uploadRoutes } from './features/uploads/routes';
+import { guardRoutes } from './http/access';
+import { answers, OK, type Api } from './http/api';
+import { answerErrors } from './http/errorAnswers';
+import { publishOpenApi } from './http/openApi';
+import { serveWebApp } from './http/webApp';
+
+export interface AppOptions {
+  webFolder: string;
+  /** How many proxies stand in front, each adding to X-Forwarded-For. */
+  proxyCount: number;
+  log: { write(line: string): void };
+}
+
+const FEATURES = [
+  authRoutes,
+  accountRoutes,
+  sectionRoutes,
+  uploadRoutes,
+  examRoutes,
+  statsRoutes,
+  erasureRoutes,
+  coachRoutes,
+];
+
+/** Builds the HTTP application, without listening. */
+export async function buildApp(
+  context: Context,
+  options: AppOptions,
+): Promise<Api> {
+  const app = Fastify({
+    // Only failures are logged, by route pattern: a request's own address can hold a searched name.
+    logger: {
+      level: 'warn',
+      stream: options.log,
+      serializers: { req: () => ({}) },
+    },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy:
+      options.proxyCount > 0 && ((_, hop) => hop < options.proxyCount),
+    bodyLimit: 100_000,
+    requestTimeout: 120_000,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  // The compiler holds answers to their schemas, and the tests check each one, so requests do not.
+  app.setSerializerCompiler(() => JSON.stringify);
+  answerErrors(app);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  app.addHook('onRequest', ({ headers }, _, next) => {
+    // Many clients name a content type on a call that has no body.
+    if (!Number(headers['content-length']) && !headers['transfer-encoding'])
+      delete headers['content-type'];
+    next();
+  });
+  guardRoutes(app, context);
+  await publishOpenApi(app);
+  await serveWebApp(app, options.webFolder);
+
+  app.get(
+    '/health',
+    {
+      config: { roles: 'anyone' },
+      schema: {
+        summary: 'Whether the server is up',
+        response: answers(okSchema),
+      },
+    },
+    () => OK,
+  );
+  for (const addRoutes of FEATURES) addRoutes(app, context);
+  return app;
+}

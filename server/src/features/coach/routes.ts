@@ -1,0 +1,57 @@
+import {
+  coachStateSchema,
+  reportRequestSchema,
+  reportSchema,
+  typeQuery,
+} from '@exam-results/core/contract';
+import type { Context } from '../../context';
+import { answers, type Api } from '../../http/api';
+import { generateReport } from './generate';
+import { remainingToday } from './quota';
+import { latestReport } from './reports';
+
+export function coachRoutes(app: Api, context: Context): void {
+  const { db, clock, model } = context;
+
+  app.get(
+    '/me/coach',
+    {
+      config: { roles: ['student'] },
+      schema: {
+        summary: 'Whether, and how often today, a report can be generated',
+        response: answers(coachStateSchema),
+      },
+    },
+    async ({ caller }) => ({
+      configured: model !== null,
+      remainingToday: await remainingToday(db.direct, caller.key, clock),
+    }),
+  );
+
+  app.get(
+    '/me/ai-report',
+    {
+      config: { roles: ['student'] },
+      schema: {
+        summary: 'The latest assessment and plan',
+        querystring: typeQuery,
+        response: answers(reportSchema),
+      },
+    },
+    ({ caller, query }) =>
+      db.read(tx => latestReport(tx, caller.key, query.type)),
+  );
+
+  app.post(
+    '/me/ai-report',
+    {
+      config: { roles: ['student'] },
+      schema: {
+        summary: 'Generate an assessment and a plan',
+        body: reportRequestSchema,
+        response: answers(reportSchema),
+      },
+    },
+    ({ caller, body }) => generateReport(context, caller.key, body),
+  );
+}

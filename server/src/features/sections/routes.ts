@@ -1,0 +1,52 @@
+import {
+  idParams,
+  listOf,
+  newSectionSchema,
+  sectionSchema,
+} from '@exam-results/core/contract';
+import type { Context } from '../../context';
+import { answers, type Api } from '../../http/api';
+import { createSection, listSections, updateSection } from './service';
+
+export function sectionRoutes(app: Api, { db }: Context): void {
+  app.get(
+    '/sections',
+    {
+      config: { roles: ['teacher', 'admin'] },
+      schema: {
+        summary: "All sections, or a teacher's own",
+        response: answers(listOf(sectionSchema)),
+      },
+    },
+    async ({ caller }) => ({
+      items: await db.read(tx => listSections(tx, caller)),
+    }),
+  );
+
+  app.post(
+    '/sections',
+    {
+      config: { roles: ['admin'] },
+      schema: {
+        summary: 'Create a section',
+        body: newSectionSchema,
+        response: answers(sectionSchema),
+      },
+    },
+    ({ body }) => db.write(tx => createSection(tx, body)),
+  );
+
+  app.patch(
+    '/sections/:id',
+    {
+      config: { roles: ['admin'] },
+      schema: {
+        summary: "Change a section's name or grade",
+        params: idParams,
+        body: newSectionSchema.partial(),
+        response: answers(sectionSchema),
+      },
+    },
+    ({ params, body }) => db.write(tx => updateSection(tx, params.id, body)),
+  );
+}

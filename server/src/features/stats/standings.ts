@@ -1,0 +1,48 @@
+import {
+  EXAMS,
+  RECENT_EXAMS,
+  type ExamType,
+} from '@exam-results/core/constants';
+import { MARKS_PER_SUBJECT, type Marks } from '@exam-results/core/rules';
+import { sql } from 'kysely';
+import type { Queries } from '../../db/database';
+
+/**
+ * Rebuilds the standings of every student in these uploads. It reads each student's last three
+ * results from the end of the primary key, so its cost does not grow with their history.
+ */
+export async function recalculate(
+  db: Queries,
+  type: ExamType,
+  uploadKeys: number[],
+): Promise<void> {
+  const affected = sql`select distinct student_key from results where upload_key in (${sql.join(uploadKeys)})`;
+  const newestFirst = sql`
+    from results r join uploads u on u.key = r.upload_key
+    where r.student_key = affected.student_key and r.exam_type = ${type} and u.state = 'live'
+    order by r.exam_date desc, u.exam_key desc`;
+
+  await sql`delete from standings where exam_type = ${type} and student_key in (${affected})`.execute(
+    db,
+  );
+  await sql`
+    insert into standings (exam_type, student_key, last_upload_key, last_steps, recent)
+    select last.exam_type, last.student_key, last.upload_key, last.steps, (
+      select string_agg(marks, '' order by exam_date, exam_key)
+      from (select r.marks, r.exam_date, u.exam_key ${newestFirst} limit ${sql.lit(RECENT_EXAMS)}) as recent
+    )
+    from (${affected}) as affected
+    join results last on last.student_key = affected.student_key
+      and last.upload_key = (select r.upload_key ${newestFirst} limit 1)`.execute(
+    db,
+  );
+}
+
+/** Splits a standing's `recent` into its exams. */
+export function recentMarks(type: ExamType, recent: string | null): Marks[] {
+  const size = EXAMS[type].subjects.length * MARKS_PER_SUBJECT;
+  const joined = recent ?? '';
+  return Array.from({ length: joined.length / size }, (_, at) =>
+    joined.slice(at * size, (at + 1) * size),
+  );
+}

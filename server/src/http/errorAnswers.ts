@@ -1,0 +1,56 @@
+import { ERROR_STATUS } from '@exam-results/core/constants';
+import type { FastifyError } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { loggable, Refusal } from '../errors';
+import type { Api } from './api';
+
+export function invalidInput(
+  problems: { field: string; message?: string }[],
+): Refusal {
+  return new Refusal(
+    'invalid_input',
+    problems.map(({ field, message }) => `${field}: ${message}`).join('; '),
+    { fields: problems.map(({ field }) => field) },
+  );
+}
+
+function asRefusal(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    return invalidInput(
+      error.validation.map(({ instancePath, message }) => ({
+        field: instancePath.split('/')[1] || 'body',
+        message,
+      })),
+    );
+  }
+  const { statusCode = 500, message } = error;
+  if (statusCode === 413) return new Refusal('request_too_large', message);
+  if (statusCode < 500) return new Refusal('invalid_input', message);
+  return new Refusal(
+    'server_error',
+    'The server failed, and nothing was changed. Try again.',
+    undefined,
+    error,
+  );
+}
+
+/** Gives every failure the shape `{code, message, details?}`, and logs those of the server's making. */
+export function answerErrors(app: Api): void {
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const { body, cause } = asRefusal(error);
+    if (cause !== undefined) {
+      const route = `${request.method} ${request.routeOptions.url}`;
+      request.log.error({ route, error: loggable(cause) }, body.code);
+    }
+    if (body.details?.retryAfterMinutes)
+      reply.header('retry-after', body.details.retryAfterMinutes * 60);
+    return reply
+      .code(ERROR_STATUS[body.code])
+      .type('application/json')
+      .send(body);
+  });
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is no such call.');
+  });
+}
