@@ -1,0 +1,128 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {
+  radius,
+  space,
+  useColors,
+  useCramped,
+  type ColorName,
+} from '../../theme';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+
+/** `danger` confirms in a dialog; `dangerSoft` is a destructive action on a page. */
+export type ButtonKind =
+  'main' | 'accent' | 'quiet' | 'danger' | 'dangerSoft' | 'link';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  kind?: ButtonKind;
+  icon?: LucideIcon;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  disabled?: boolean;
+  /** For screen readers, when the label alone does not say what it acts on. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const LOOKS: Record<ButtonKind, { color: ColorName; fill?: ColorName }> = {
+  main: { color: 'onAction', fill: 'action' },
+  accent: { color: 'onAccent', fill: 'accent' },
+  quiet: { color: 'text' },
+  danger: { color: 'onFill', fill: 'badFill' },
+  dangerSoft: { color: 'bad', fill: 'badGround' },
+  link: { color: 'link' },
+};
+
+export default function Button({
+  label,
+  onPress,
+  kind = 'main',
+  icon: Icon,
+  busy = false,
+  disabled = false,
+  accessibilityLabel = label,
+  style,
+}: Props): ReactElement {
+  const colors = useColors();
+  const { color, fill } = LOOKS[kind];
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-label={accessibilityLabel}
+      aria-busy={busy}
+      style={[
+        styles.button,
+        kind !== 'link' && styles.tall,
+        kind === 'quiet' && [styles.outlined, { borderColor: colors.outline }],
+        fill && { backgroundColor: colors[fill] },
+        disabled && !busy && styles.disabled,
+        style,
+      ]}
+    >
+      {(busy || Icon) && (
+        <View aria-hidden>
+          {busy ? (
+            <ActivityIndicator color={colors[color]} />
+          ) : (
+            Icon && <Icon size={20} color={colors[color]} />
+          )}
+        </View>
+      )}
+      <AppText
+        variant={kind === 'link' ? 'bodyStrong' : 'button'}
+        color={color}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Two buttons of equal width side by side, or stacked when text is large. */
+export function ButtonPair({
+  first,
+  second,
+}: {
+  first: ReactNode;
+  second: ReactNode;
+}): ReactElement {
+  const cramped = useCramped();
+  return (
+    <View style={[styles.pair, !cramped && styles.across]}>
+      <View style={!cramped && styles.half}>{first}</View>
+      <View style={!cramped && styles.half}>{second}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+  },
+  tall: { minHeight: 50 },
+  outlined: { borderWidth: 1 },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+  pair: { gap: space.md },
+  across: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
+});

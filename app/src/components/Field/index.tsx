@@ -1,0 +1,76 @@
+import { useId, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { radius, space, typography, useColors } from '../../theme';
+import AppText from '../AppText';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  /** Shown in place of the hint. */
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+const { fontFamily, fontSize } = typography.reading;
+
+export default function Field({
+  label,
+  hint,
+  error,
+  style,
+  ...input
+}: FieldProps): ReactElement {
+  const colors = useColors();
+  const noteId = useId();
+  const note = error || hint;
+  useAnnouncement(error);
+  return (
+    <View style={styles.field}>
+      <AppText variant="label" aria-hidden>
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        accessibilityHint={note}
+        {...{
+          'aria-invalid': Boolean(error),
+          'aria-describedby': note ? noteId : undefined,
+        }}
+        placeholderTextColor={colors.second}
+        maxFontSizeMultiplier={2}
+        {...input}
+        style={[
+          styles.input,
+          {
+            color: colors.text,
+            backgroundColor: colors.field,
+            borderBottomColor: error ? colors.bad : colors.action,
+          },
+          style,
+        ]}
+      />
+      {note ? (
+        <AppText
+          id={noteId}
+          role={error ? 'alert' : undefined}
+          color={error ? 'bad' : 'second'}
+        >
+          {note}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  input: {
+    fontFamily,
+    fontSize,
+    minHeight: 48,
+    padding: space.md,
+    borderRadius: radius.control,
+    borderBottomWidth: 2,
+  },
+});

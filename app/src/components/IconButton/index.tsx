@@ -1,0 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useColors } from '../../theme';
+import Touchable from '../Touchable';
+
+interface Props {
+  icon: LucideIcon;
+  /** For screen readers. */
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export default function IconButton({
+  icon: Icon,
+  label,
+  onPress,
+  disabled,
+}: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={styles.square}
+    >
+      <Icon size={26} color={disabled ? colors.outline : colors.text} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,179 @@
+import type { Stats } from '@exam-results/core/contract';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
+import { useFormats } from '../../hooks/useFormats';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import {
+  TOUCH_SIZE,
+  column,
+  radius,
+  space,
+  useColors,
+  useTextScale,
+} from '../../theme';
+import AppText from '../AppText';
+import Card from '../Card';
+import { daysBetween, layOut, type Frame } from './geometry';
+import Marks from './Marks';
+import Overview from './Overview';
+import Plot from './Plot';
+
+interface Props {
+  /** With at least one exam. */
+  stats: Stats;
+  onOpen: (examId: string) => void;
+}
+
+/** The page's gutters and the card's padding. */
+const SURROUND = 4 * space.lg;
+/** Over a longer stretch, a day and month no longer say which year. */
+const DAYS_WITHOUT_YEARS = 300;
+/** These three are at normal text size, and grow with it. */
+const LINE_HEIGHT = 16;
+const AXIS_WIDTH = 28;
+const DATE_WIDTH = 48;
+
+/** Total net by exam date. When the exams do not fit a thumb apart it scrolls, newest in view. */
+export default function NetGraph({ stats, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const colors = useColors();
+  const reducedMotion = useReducedMotion();
+  const scale = Math.min(2, Math.max(1, useTextScale()));
+  const window = useWindowDimensions();
+  // The estimate spares the first frame from waiting for a measurement.
+  const [width, setWidth] = useState(
+    Math.min(window.width, column.maxWidth) - SURROUND,
+  );
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const scroller = useRef<ScrollView>(null);
+  const scroll = useRef({ offset: 0, contentWidth: 0 });
+
+  const { nets, maxNet, recentCount } = stats;
+  const line = LINE_HEIGHT * scale;
+  const frame: Frame = {
+    width: width - AXIS_WIDTH * scale,
+    height: 130 + 50 * scale,
+    minGap: TOUCH_SIZE * scale,
+    labelRoom: line + 10,
+    dateLabelWidth: DATE_WIDTH * scale,
+  };
+  const layout = layOut(nets, maxNet, frame);
+  const firstRecent = nets.length - recentCount;
+  const withYears =
+    daysBetween(nets[0]?.date ?? '', nets[nets.length - 1]?.date ?? '') >
+    DAYS_WITHOUT_YEARS;
+  const scrolls = layout.width > frame.width;
+
+  return (
+    <Card title={t('analysis.graph.title')} testID="net-graph">
+      <View
+        style={styles.graph}
+        // A screen that is out of sight measures 0 in a browser.
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.width > 0 &&
+          setWidth(Math.floor(nativeEvent.layout.width))
+        }
+      >
+        <View aria-hidden style={{ width: AXIS_WIDTH * scale }}>
+          {layout.ticks.map(({ value, y }) => (
+            <AppText
+              key={value}
+              variant="caption"
+              color="second"
+              align="right"
+              style={[styles.tick, { top: y - line / 2 }]}
+            >
+              {formats.number(value)}
+            </AppText>
+          ))}
+        </View>
+        <ScrollView
+          ref={scroller}
+          horizontal
+          scrollEnabled={scrolls}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => {
+            scroll.current.offset = nativeEvent.contentOffset.x;
+            scrolled.setValue(nativeEvent.contentOffset.x);
+          }}
+          onContentSizeChange={contentWidth => {
+            if (
+              contentWidth === 0 ||
+              contentWidth === scroll.current.contentWidth
+            )
+              return;
+            scroll.current.contentWidth = contentWidth;
+            scroller.current?.scrollToEnd({ animated: false });
+          }}
+        >
+          <View
+            style={{
+              width: layout.width,
+              height: frame.height + space.xs + line * (withYears ? 2 : 1),
+            }}
+          >
+            <Plot
+              layout={layout}
+              height={frame.height}
+              firstRecent={firstRecent}
+            />
+            <Marks
+              layout={layout}
+              frame={frame}
+              firstRecent={firstRecent}
+              withYears={withYears}
+              onOpen={onOpen}
+            />
+          </View>
+        </ScrollView>
+      </View>
+      {scrolls && (
+        <Overview
+          layout={layout}
+          plotHeight={frame.height}
+          visibleWidth={frame.width}
+          scrolled={scrolled}
+          width={width}
+          onPage={direction =>
+            scroller.current?.scrollTo({
+              x:
+                scroll.current.offset +
+                direction * (frame.width - frame.minGap),
+              animated: !reducedMotion,
+            })
+          }
+        />
+      )}
+      {recentCount > 1 && (
+        <View style={styles.legend}>
+          <View
+            style={[
+              styles.dot,
+              { backgroundColor: colors.accent, borderColor: colors.plot },
+            ]}
+          />
+          <AppText variant="caption" color="second" style={styles.legendText}>
+            {t('analysis.graph.recent', { exams: recentCount })}
+          </AppText>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  graph: { flexDirection: 'row' },
+  tick: { position: 'absolute', right: 6 },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  dot: { width: 12, height: 12, borderWidth: 2, borderRadius: radius.round },
+  legendText: { flex: 1 },
+});

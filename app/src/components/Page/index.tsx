@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, space, useColors } from '../../theme';
+import Gradient from '../Gradient';
+import { useScrollProps, type Refresh } from './useScrollProps';
+
+interface Props {
+  /** A HomeHeader or TitleBar, which stays while the rest scrolls. */
+  header?: ReactNode;
+  /** From `useRefresh`. */
+  refresh?: Refresh;
+  /** False when the child is a virtualised list: see `useScrollProps`. */
+  scroll?: boolean;
+  /** No wash, as on the sign-in screens. */
+  plain?: boolean;
+  children: ReactNode;
+}
+
+/** A screen: the wash, the safe areas, a header, and children 12 apart in a scrolling column. */
+export default function Page({
+  header,
+  refresh,
+  scroll = true,
+  plain = false,
+  children,
+}: Props): ReactElement {
+  const colors = useColors();
+  const { top, left, right } = useSafeAreaInsets();
+  const scrollProps = useScrollProps(refresh);
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.page }]}>
+      {!plain && <Gradient kind="wash" />}
+      <View
+        role="main"
+        style={[
+          styles.fill,
+          { paddingTop: top, paddingLeft: left, paddingRight: right },
+        ]}
+      >
+        {header && (
+          <View style={[styles.header, { borderColor: colors.rule }]}>
+            <View style={column}>{header}</View>
+          </View>
+        )}
+        {scroll ? (
+          <ScrollView
+            {...scrollProps}
+            style={styles.fill}
+            contentContainerStyle={[
+              scrollProps.contentContainerStyle,
+              styles.content,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { borderBottomWidth: StyleSheet.hairlineWidth },
+  content: { gap: space.md },
+});

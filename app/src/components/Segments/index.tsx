@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useColors } from '../../theme';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+
+interface Props<T extends string> {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  options: readonly { value: T; label: string }[];
+  value: T | undefined;
+  onChange: (value: T) => void;
+  /** Outlined, and gold when chosen: for a setting or a form, where black would read as the action. */
+  outlined?: boolean;
+}
+
+/** One choice among a few. The segments share the width, and wrap when there are many. */
+export default function Segments<T extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  outlined = false,
+}: Props<T>): ReactElement {
+  const colors = useColors();
+  const fill = outlined ? colors.accent : colors.action;
+  const onFill = outlined ? 'onAccent' : 'onAction';
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.strip}>
+      {options.map(option => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              outlined && [
+                styles.outlined,
+                { borderColor: chosen ? colors.link : colors.outline },
+              ],
+              chosen && { backgroundColor: fill },
+            ]}
+          >
+            <AppText
+              variant="bodyStrong"
+              align="center"
+              color={chosen ? onFill : 'second'}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.segment,
+  },
+  outlined: { borderRadius: radius.control, borderWidth: 1 },
+});

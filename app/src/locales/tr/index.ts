@@ -1,0 +1,23 @@
+import account from './account.json';
+import admin from './admin.json';
+import analysis from './analysis.json';
+import coach from './coach.json';
+import common from './common.json';
+import errors from './errors.json';
+import privacy from './privacy.json';
+import signIn from './signIn.json';
+import teacher from './teacher.json';
+import upload from './upload.json';
+
+export default {
+  account,
+  admin,
+  analysis,
+  coach,
+  common,
+  errors,
+  privacy,
+  signIn,
+  teacher,
+  upload,
+};

@@ -1,0 +1,60 @@
+import type { Role } from '@exam-results/core/constants';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMeQuery } from '../hooks/queries/useMeQuery';
+import { MeContext } from '../hooks/useMe';
+import AccountPendingScreen from '../screens/auth/AccountPendingScreen';
+import { useSession } from '../store';
+import { useColors, useIsDark } from '../theme';
+import AdminStack from './AdminStack';
+import SignedOutStack from './SignedOutStack';
+import StudentStack from './StudentStack';
+import TeacherStack from './TeacherStack';
+
+const HOMES: Record<Role, ComponentType> = {
+  student: StudentStack,
+  teacher: TeacherStack,
+  admin: AdminStack,
+};
+
+/** Each stack has a container of its own, so that no route outlives a sign-out or a change of role. */
+function Contained({ stack: Stack }: { stack: ComponentType }): ReactElement {
+  const { page } = useColors();
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
+  const theme = useMemo(
+    () => ({ ...base, colors: { ...base.colors, background: page } }),
+    [base, page],
+  );
+  return (
+    // The browser's history keeps titles, so none may name a user or an exam.
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack />
+    </NavigationContainer>
+  );
+}
+
+function SignedIn(): ReactElement {
+  const query = useMeQuery();
+  const me = query.data;
+  if (me === undefined) return <AccountPendingScreen />;
+  return (
+    <MeContext value={me}>
+      <Contained key={me.role} stack={HOMES[me.role]} />
+    </MeContext>
+  );
+}
+
+export default function Root(): ReactElement | null {
+  const ready = useSession(state => state.ready);
+  const token = useSession(state => state.token);
+  if (!ready) return null;
+  return token === null ? (
+    <Contained stack={SignedOutStack} />
+  ) : (
+    <SignedIn key={token} />
+  );
+}

@@ -1,0 +1,108 @@
+import type { TFunction } from 'i18next';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import Notice from '../../components/Notice';
+import PointList from '../../components/PointList';
+import TypedConfirmDialog from '../../components/TypedConfirmDialog';
+import { useDeleteAccount } from '../../hooks/mutations/useDeleteAccount';
+import { useDeleteResults } from '../../hooks/mutations/useDeleteResults';
+import { useStoredData } from '../../hooks/queries/useStoredData';
+import { useMe } from '../../hooks/useMe';
+import { errorText, wasAnswered } from '../../i18n/errorText';
+import { failedWith } from '../../services/api';
+import { consequencesOf, type Deletion } from './consequences';
+
+interface Props {
+  deletion: Deletion;
+  onDone?: () => void;
+  onCancel: () => void;
+}
+
+const CREATE_ADMIN = 'exam-results create-admin <email> <full name>';
+
+function refusalText(t: TFunction, error: Error): string {
+  const cause = failedWith(error, 'server_error')
+    ? t('account.deletion.serverFault')
+    : errorText(t, error);
+  return `${t('account.deletion.failed')} ${cause}`;
+}
+
+export default function DeletionDialog({
+  deletion,
+  onDone,
+  onCancel,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useMe();
+  const stored = useStoredData();
+  const deleteResults = useDeleteResults();
+  const deleteAccount = useDeleteAccount();
+  const { mutateAsync, error } = { deleteResults, deleteAccount }[deletion];
+  // Once a try has gone unanswered, a later refusal does not prove that nothing was deleted.
+  const [inDoubt, setInDoubt] = useState(false);
+
+  const word = t('account.deletion.word');
+  const consequences =
+    stored.data && consequencesOf(t, deletion, role, stored.data);
+  const failure =
+    error &&
+    (inDoubt || !wasAnswered(error)
+      ? t('account.deletion.unanswered')
+      : refusalText(t, error));
+  return (
+    <TypedConfirmDialog
+      icon={Trash}
+      title={t(`account.${deletion}.title`)}
+      phrase={word}
+      prompt={t(
+        `account.deletion.prompt.${role === 'student' ? 'student' : 'staff'}`,
+        { word },
+      )}
+      confirmLabel={t('account.deletion.confirm')}
+      confirmDisabled={!consequences}
+      error={failure ?? undefined}
+      onCancel={onCancel}
+      onConfirm={() =>
+        mutateAsync().then(onDone, (cause: unknown) => {
+          if (!wasAnswered(cause)) setInDoubt(true);
+        })
+      }
+    >
+      {stored.data?.lastAdmin && (
+        <Notice
+          tone="caution"
+          text={t('account.deleteAccount.lastAdmin', { command: CREATE_ADMIN })}
+        />
+      )}
+      {consequences && (
+        <>
+          <PointList
+            title={t('account.deletion.goes')}
+            color="bad"
+            points={consequences.goes}
+          />
+          <PointList
+            title={t('account.deletion.stays')}
+            points={consequences.stays}
+          />
+          <AppText variant="bodyStrong">{t('account.deletion.final')}</AppText>
+        </>
+      )}
+      {!consequences &&
+        (stored.isError ? (
+          <Notice
+            tone="bad"
+            text={t('account.deletion.notCounted')}
+            onRetry={() => void stored.refetch()}
+            retrying={stored.isFetching}
+          />
+        ) : (
+          <AppText color="second" align="center">
+            {t('account.deletion.counting')}
+          </AppText>
+        ))}
+    </TypedConfirmDialog>
+  );
+}

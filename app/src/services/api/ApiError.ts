@@ -1,0 +1,23 @@
+import type { ErrorCode, ErrorDetails } from '@exam-results/core/constants';
+
+/**
+ * The server's codes, and two of the app's own. `unreachable`: no answer came, so a write may or
+ * may not have happened. `discarded`: the caller gave up, or the device was cleared meanwhile.
+ */
+export type FailureCode = ErrorCode | 'unreachable' | 'discarded';
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: FailureCode,
+    /** 0 when there was no answer. */
+    readonly status: number = 0,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(code);
+    this.name = 'ApiError';
+  }
+}
+
+export function failedWith(error: unknown, code: FailureCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}

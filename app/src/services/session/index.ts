@@ -1,0 +1,30 @@
+import type { SignIn } from '@exam-results/core/contract';
+import { useSession } from '../../store';
+import { readToken, saveToken } from '../device/tokenVault';
+import { ME_KEY, queryClient } from '../queryClient';
+import { clearDevice } from './clearDevice';
+import { restoreSavedCache, startSavingCache } from './savedCache';
+
+export { CACHE_DAYS, clearDevice } from './clearDevice';
+
+/** At launch: picks up the stored session, or finishes a clearing that was cut short. */
+export async function resumeSession(): Promise<void> {
+  const token = await readToken().catch(() => null);
+  if (token === null) {
+    await clearDevice('everything');
+  } else {
+    const restored = await restoreSavedCache().catch(() => false);
+    useSession.setState({ token });
+    startSavingCache(token);
+    await clearDevice(restored ? 'expired' : 'data');
+  }
+  useSession.setState({ ready: true });
+}
+
+export async function beginSession({ token, user }: SignIn): Promise<void> {
+  await clearDevice('everything');
+  await saveToken(token);
+  startSavingCache(token);
+  queryClient.setQueryData(ME_KEY, user);
+  useSession.setState({ token });
+}

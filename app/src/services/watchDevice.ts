@@ -1,0 +1,41 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { setOffline, useConnection } from '../store';
+import { api } from './api';
+import { watchConnection } from './device/connectivity';
+import { clearDevice } from './session';
+
+const PROBE_INTERVAL_MS = 4000;
+
+/** Any answer ends the offline state. */
+function probeServer(): void {
+  if (useConnection.getState().offline && focusManager.isFocused())
+    api.get('/health', { timeoutMs: PROBE_INTERVAL_MS }).catch(() => undefined);
+}
+
+/**
+ * Refreshes what is on screen when the user returns to the app or the server comes back. Nothing
+ * announces that an unreachable server is back, so it is asked, but only while offline.
+ */
+export function watchDevice(): () => void {
+  let probing: ReturnType<typeof setInterval> | undefined;
+  const stopFollowing = useConnection.subscribe(({ offline }, before) => {
+    if (offline === before.offline) return;
+    onlineManager.setOnline(!offline);
+    clearInterval(probing);
+    if (offline) probing = setInterval(probeServer, PROBE_INTERVAL_MS);
+  });
+  const stopWatching = watchConnection(connected =>
+    connected ? probeServer() : setOffline(true),
+  );
+  const appState = AppState.addEventListener('change', state => {
+    if (state === 'active') void clearDevice('expired');
+    focusManager.setFocused(state === 'active');
+  });
+  return () => {
+    clearInterval(probing);
+    stopFollowing();
+    stopWatching();
+    appState.remove();
+  };
+}

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+/** Offline means no network, or a server that did not answer the last request. */
+export const useConnection = create(() => ({ offline: false }));
+
+export function setOffline(offline: boolean): void {
+  useConnection.setState({ offline });
+}
+
+export function useOffline(): boolean {
+  return useConnection(state => state.offline);
+}

@@ -1,0 +1,4 @@
+export * from './connection';
+export * from './examType';
+export * from './session';
+export * from './toast';

@@ -1,0 +1,64 @@
+import { askForCode, expect, expectAccessible, signIn, test } from '../harness';
+
+const EMAIL = 's1001@example.com';
+
+test.beforeEach(async ({ admin, page, server }) => {
+  await admin.addStudent('1001', 'Deniz Yalçın');
+  await page.clock.install();
+  await page.goto(`${server.url}/app/`);
+});
+
+test('a malformed or unknown address is told so beside the field', async ({
+  page,
+}) => {
+  await askForCode(page, 'deniz@');
+  await expect(page.getByRole('alert')).toContainText('Enter a whole e-mail');
+  await askForCode(page, 'nobody@example.com');
+  await expect(page.getByRole('alert')).toHaveText(
+    'No account found; contact your institution.',
+  );
+  await expectAccessible(page);
+});
+
+test('a new code is really sent, and the earlier one is then refused', async ({
+  page,
+  server,
+}) => {
+  await askForCode(page, ' S1001@Example.com ');
+  const resend = page.getByRole('button', { name: 'Send a new code' });
+  await expect(resend).toBeDisabled();
+  await page.clock.fastForward('01:00');
+  await resend.click();
+  await expect(page.getByRole('alert')).toContainText(
+    'A new code is on its way',
+  );
+  const [first = '', second = ''] = server.mailbox.codesFor(EMAIL);
+
+  const boxes = page.getByRole('textbox', { name: 'Sign-in code' });
+  await boxes.fill(first);
+  await expect(page.getByRole('alert')).toContainText('wrong or has expired');
+  await expect(boxes).toHaveValue('');
+  await expectAccessible(page);
+  await boxes.fill(second);
+  await expect(page.getByRole('tab', { name: 'Progress' })).toBeVisible();
+});
+
+test('the chosen language and the session outlast a restart', async ({
+  page,
+  server,
+}) => {
+  await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+  await page.getByRole('radio', { name: 'Türkçe' }).click();
+  await signIn(page, server, EMAIL);
+  await page.reload();
+  await expect(page.getByRole('tab', { name: 'Gelişim' })).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'tr');
+});
+
+test('the privacy page opens before signing in', async ({ page }) => {
+  await page.getByRole('button', { name: 'What is stored' }).click();
+  await expect(
+    page.getByRole('heading', { name: 'What deleting does' }),
+  ).toBeVisible();
+  await expectAccessible(page);
+});
