@@ -6,6 +6,7 @@ import { UNREADABLE, type Cell } from './types';
 const LONGEST_TEXT = 100;
 /** Zero-width characters, soft hyphens and direction marks, which pasted text carries. */
 const INVISIBLE = /\p{Cf}/gu;
+const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 const DASH = /^[\p{Pd}−]$/u;
 /** Three decimals are left out: "1.000" is a thousand in Turkish and one in English. */
 const NUMERAL = /^[+-]?\d+([.,](\d{1,2}|\d{4,}))?$/;
@@ -16,7 +17,10 @@ const FLOAT_NOISE = 1e-9;
 
 /** The cell that holds this text: none for spaces or a dash. */
 export function textCell(text: string): string | undefined {
-  const visible = text.replace(INVISIBLE, '').trim();
+  const visible = text
+    .replace(INVISIBLE, '')
+    .replace(FULL_WIDTH, wide => wide.normalize('NFKC'))
+    .trim();
   if (visible === '' || DASH.test(visible)) return undefined;
   return visible.length > LONGEST_TEXT
     ? `${visible.slice(0, LONGEST_TEXT)}…`

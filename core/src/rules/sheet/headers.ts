@@ -9,9 +9,12 @@ export type Part = (typeof PARTS)[number];
 /** What a header stands for. */
 export type Field = 'studentNo' | `${SubjectKey}_${Part}`;
 
+/** Spares the folding of numbers and sentences, of which a sheet can hold a million. */
+const COULD_BE_HEADER = /^\D.{0,39}$/s;
+
 /** The one spelling of a header: plain small letters and digits, with nothing between its parts. */
 function normalHeader(cell: Cell | undefined): string {
-  return typeof cell === 'string'
+  return typeof cell === 'string' && COULD_BE_HEADER.test(cell)
     ? foldLetters(cell).replace(/[_.:\p{Pd}]/gu, '')
     : '';
 }
@@ -41,16 +44,17 @@ const FIELDS = new Map<string, Field>([
 ]);
 
 export function fieldOf(cell: Cell | undefined): Field | undefined {
-  return typeof cell === 'string' && !/^\d/.test(cell)
-    ? FIELDS.get(normalHeader(cell))
-    : undefined;
+  return typeof cell === 'string' ? FIELDS.get(normalHeader(cell)) : undefined;
 }
 
-/** How many cells of a row are known headers, of any exam type. */
+/** How many different headers, of any exam type, a row holds. */
 export function knownHeaders(cells: Cells): number {
-  let known = 0;
-  for (const cell of cells.values()) if (fieldOf(cell)) known++;
-  return known;
+  const known = new Set<Field>();
+  for (const cell of cells.values()) {
+    const field = fieldOf(cell);
+    if (field) known.add(field);
+  }
+  return known.size;
 }
 
 /** One known word can stand in a title or a class list; two make a header. */

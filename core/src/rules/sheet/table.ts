@@ -3,7 +3,7 @@ import type { ExamDef } from '../exams';
 import { columnLetters, numberIn, shown } from './cell';
 import { fieldOf, isHeader } from './headers';
 import { layoutOf } from './layout';
-import { spreadMerges } from './merges';
+import { mergeIntoHeader, spreadMerges } from './merges';
 import { noHeader, refusal, secondHeader, unnamedColumns } from './refusals';
 import { sortRows } from './rows';
 import type { Cells, Sheet, SheetOutcome } from './types';
@@ -30,9 +30,10 @@ function looksLikeData(
 function columnsWithoutHeader(rows: readonly Cells[], header: Cells): number[] {
   const unnamed = new Set<number>();
   for (const cells of rows) {
-    const columns = [...cells.keys()];
-    const outside = columns.filter(column => !header.has(column));
-    if (outside.length < columns.length)
+    const outside: number[] = [];
+    for (const column of cells.keys())
+      if (!header.has(column)) outside.push(column);
+    if (outside.length < cells.size)
       outside.forEach(column => unnamed.add(column));
   }
   return [...unnamed].sort((a, b) => a - b);
@@ -42,6 +43,7 @@ export function readTable(
   { sheet, headerRow, header }: Table,
   exam: ExamDef,
 ): SheetOutcome {
+  mergeIntoHeader(sheet, headerRow);
   const layout = layoutOf(header, exam);
   if (!layout.ok) return layout;
   if (sheet.truncated) return refusal('too_many_rows');

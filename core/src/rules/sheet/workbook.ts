@@ -8,11 +8,16 @@ import type { Cells, Sheet, SheetOutcome } from './types';
 /** A reader may stop after this many rows of a sheet: it leaves room for titles and repeated headers. */
 export const MOST_SHEET_ROWS = WORKBOOK_LIMITS.rows * 2;
 
+/** What only resembles a header is looked for near the top. */
+const LAST_HINT_ROW = 30;
+
 function tableUnder(
   sheet: Sheet,
   test: (cells: Cells) => boolean,
+  lastRow = Infinity,
 ): Table | undefined {
   for (const [headerRow, header] of sheet.rows) {
+    if (headerRow > lastRow) break;
     if (test(header)) return { sheet, headerRow, header };
   }
   return undefined;
@@ -34,8 +39,12 @@ export function readSheets(
     if (found) names.push(sheet.name);
     table ??= found;
     if (table) continue;
-    stacked ??= tableUnder(sheet, isStackedHeader);
-    misspelt ??= tableUnder(sheet, cells => knownHeaders(cells) > 0);
+    stacked ??= tableUnder(sheet, isStackedHeader, LAST_HINT_ROW);
+    misspelt ??= tableUnder(
+      sheet,
+      cells => knownHeaders(cells) > 0,
+      LAST_HINT_ROW,
+    );
   }
 
   if (names.length > 1) return severalSheets(names);

@@ -1,4 +1,4 @@
-import { crc32, inflateRawSync } from 'node:zlib';
+import { constants, crc32, inflateRawSync } from 'node:zlib';
 import { WORKBOOK_LIMITS } from '@exam-results/core/constants';
 import { fromBufferPromise, type Entry } from 'yauzl';
 import { BadFile } from './bad-file';
@@ -8,11 +8,23 @@ export type Parts = ReadonlyMap<string, Buffer>;
 
 const MOST_PARTS = 2000;
 const STORED = 0;
+const MB = 2 ** 20;
+
+/**
+ * Each part is inflated into one block. The C allocator keeps freed blocks of up to 32 MB for
+ * itself, so a large part gets a larger one: it goes back to the system, and unused pages cost nothing.
+ */
+function blockFor(declared: number): number {
+  return declared > 3 * MB ? 33 * MB : declared + constants.Z_DEFAULT_CHUNK;
+}
 
 /** Stops at `room` bytes, whatever size the archive declares. */
-function inflate(packed: Buffer, room: number): Buffer {
+function inflate(packed: Buffer, declared: number, room: number): Buffer {
   try {
-    return inflateRawSync(packed, { maxOutputLength: room + 1 });
+    return inflateRawSync(packed, {
+      maxOutputLength: room + 1,
+      chunkSize: blockFor(declared),
+    });
   } catch (error) {
     throw error instanceof RangeError
       ? new BadFile('unpacked_too_large')
@@ -33,7 +45,9 @@ export async function unpack(file: Buffer): Promise<Parts> {
     );
     const packed = file.subarray(start, start + entry.compressedSize);
     const part =
-      entry.compressionMethod === STORED ? packed : inflate(packed, room);
+      entry.compressionMethod === STORED
+        ? packed
+        : inflate(packed, entry.uncompressedSize, room);
     room -= part.length;
     if (room < 0) throw new BadFile('unpacked_too_large');
     if (crc32(part) !== entry.crc32) throw new BadFile('file_damaged');

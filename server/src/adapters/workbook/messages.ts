@@ -1,6 +1,11 @@
 import type { ExamType } from '@exam-results/core/rules';
 import type { SheetOutcome } from '@exam-results/core/sheet';
 
+export interface Start {
+  /** False when a file is already waiting. */
+  warmUp: boolean;
+}
+
 export interface Task {
   file: Uint8Array;
   type: ExamType;

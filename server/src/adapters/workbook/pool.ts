@@ -1,11 +1,11 @@
 import { Worker } from 'node:worker_threads';
 import { refusal, type SheetOutcome } from '@exam-results/core/sheet';
-import type { Answer, Task, WorkerMessage } from './messages';
+import type { Answer, Start, Task, WorkerMessage } from './messages';
 
 export const POOL_LIMITS = {
   threads: 2,
-  heapMb: 192,
-  timeoutMs: 10_000,
+  heapMb: 256,
+  timeoutMs: 8000,
   /** A file that has waited this long gets a thread of its own. */
   patienceMs: 150,
   /** An idle thread that holds more is replaced, which gives the memory back at once. */
@@ -59,10 +59,11 @@ export class ReaderPool {
   }
 
   private start(): void {
+    const workerData: Start = { warmUp: this.waiting.length === 0 };
     const worker = new Worker(this.workerFile, {
+      workerData,
       resourceLimits: {
         maxOldGenerationSizeMb: this.limits.heapMb,
-        maxYoungGenerationSizeMb: 24,
       },
     });
     const thread: Thread = { worker, ready: false };

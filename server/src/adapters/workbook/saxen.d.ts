@@ -14,7 +14,7 @@ declare module 'saxen' {
       event: 'closeTag' | 'text' | 'cdata' | 'warn',
       handler: (value: string) => void,
     ): this;
-    parse(xml: string): void;
-    stop(): void;
+    write(chunk: string): this;
+    end(): void;
   }
 }

@@ -14,6 +14,8 @@ interface Link {
   path: string;
 }
 
+const MOST_LINKS = 5000;
+
 function partAt(parts: Parts, path: string): Buffer {
   const part = parts.get(path);
   if (!part) throw new BadFile('file_damaged');
@@ -28,6 +30,7 @@ function linksOf(parts: Parts, path: string): Link[] {
     partAt(parts, posix.join(dir, '_rels', `${base}.rels`)),
     (tag, { Id = '', Type = '', Target = '' }) => {
       if (tag !== 'Relationship') return;
+      if (links.length >= MOST_LINKS) throw new BadFile('workbook_too_complex');
       const target = posix.resolve('/', dir, Target.replaceAll('\\', '/'));
       links.push({
         id: Id,

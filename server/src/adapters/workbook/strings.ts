@@ -1,31 +1,45 @@
 import { textCell } from '@exam-results/core/sheet';
 import { walk } from './xml';
 
-/** Gathers a value's text, which formatting can split into runs. Pronunciation guides are not part of it. */
+/** As much as a spreadsheet's cell holds. */
+const LONGEST_TEXT = 32_767;
+
+function joined(start = '', more: string): string {
+  return start.length > LONGEST_TEXT ? start : start + more;
+}
+
+/**
+ * Gathers a cell's value (`v`), or its text (`t`), which formatting can split into runs.
+ * Pronunciation guides are not part of it.
+ */
 export class TextRuns {
-  private gathered: string | undefined;
-  private inText = false;
+  private value: string | undefined;
+  private runs: string | undefined;
+  private within = '';
   private inGuide = false;
 
   open(tag: string): void {
-    if (tag === 'rPh') this.inGuide = true;
-    this.inText = (tag === 'v' || tag === 't') && !this.inGuide;
-    if (this.inText) this.gathered ??= '';
+    this.within = this.inGuide ? '' : tag;
+    if (tag === 'v') this.value = '';
+    else if (tag === 'rPh') this.inGuide = true;
+    else if (this.within === 't') this.runs ??= '';
   }
 
   text(text: string): void {
-    if (this.inText) this.gathered += text;
+    if (this.within === 'v') this.value = joined(this.value, text);
+    else if (this.within === 't') this.runs = joined(this.runs, text);
   }
 
   close(tag: string): void {
     if (tag === 'rPh') this.inGuide = false;
-    this.inText = false;
+    this.within = '';
   }
 
   /** The text since the last call; undefined if there was no element for it. */
   take(): string | undefined {
-    const text = this.gathered;
-    this.gathered = undefined;
+    // Some writers store a cell's text both ways.
+    const text = this.runs ?? this.value;
+    this.runs = this.value = undefined;
     return text;
   }
 }

@@ -1,4 +1,5 @@
 import { isDateFormat, isPercentFormat } from 'numfmt';
+import { BadFile } from './bad-file';
 import { eachElement } from './xml';
 
 /** The ids of the built-in percentage, date and time formats (ECMA-376 part 1, 18.8.30). */
@@ -11,6 +12,10 @@ const BUILT_IN = [
   [67, 68],
   [71, 81],
 ] as const;
+
+/** Excel allows about 250 formats, of up to 255 characters each. */
+const MOST_FORMATS = 2000;
+const LONGEST_FORMAT = 300;
 
 function disguises(id: number, code: string | undefined): boolean {
   return code === undefined
@@ -26,8 +31,14 @@ export function disguisingStyles(xml: Buffer): Set<number> {
   const codes = new Map<number, string | undefined>();
   const formats: number[] = [];
   eachElement(xml, (tag, { numFmtId, formatCode }, parent) => {
-    if (tag === 'numFmt' && parent === 'numFmts')
+    if (tag === 'numFmt' && parent === 'numFmts') {
       codes.set(Number(numFmtId), formatCode);
+      if (
+        codes.size > MOST_FORMATS ||
+        (formatCode?.length ?? 0) > LONGEST_FORMAT
+      )
+        throw new BadFile('workbook_too_complex');
+    }
     if (tag === 'xf' && parent === 'cellXfs')
       formats.push(Number(numFmtId ?? 0));
   });

@@ -1,11 +1,11 @@
-import { parentPort } from 'node:worker_threads';
+import { parentPort, workerData } from 'node:worker_threads';
 import { EXAMS, sheetHeaders } from '@exam-results/core/rules';
-import type { Task, WorkerMessage } from './messages';
+import type { Start, Task, WorkerMessage } from './messages';
 import { readWorkbook } from './read';
 import { writeWorkbook } from './write';
 
-const WARM_UP_ROWS = 200;
-const WARM_UP_READS = 8;
+const WARM_UP_ROWS = 500;
+const WARM_UP_READS = 5;
 
 function send(message: WorkerMessage): void {
   parentPort?.postMessage(message);
@@ -34,6 +34,6 @@ async function answer({ file, type }: Task): Promise<void> {
   send({ outcome, memoryBytes: heapTotal + external });
 }
 
-await warmUp();
+if ((workerData as Start).warmUp) await warmUp();
 parentPort?.on('message', (task: Task) => void answer(task));
 send('ready');

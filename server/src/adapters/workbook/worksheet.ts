@@ -18,6 +18,9 @@ export interface Book {
   calculatesOnLoad: boolean;
 }
 
+const A = 'A'.charCodeAt(0);
+const ZERO = '0'.charCodeAt(0);
+const MOST_MERGES = 200_000;
 const LAST_ROW = 2 ** 20;
 const LAST_COLUMN = 2 ** 14;
 
@@ -29,11 +32,14 @@ function checked(position: number, last: number): number {
 
 /** "AB12" is row 12 of column 28. */
 function positionOf(address: string): { row: number; column: number } {
+  let row = 0;
   let column = 0;
-  let at = 0;
-  for (; address.charCodeAt(at) >= 65; at++)
-    column = column * 26 + (address.charCodeAt(at) & 31);
-  return { row: Number(address.slice(at)), column };
+  for (let at = 0; at < address.length; at++) {
+    const code = address.charCodeAt(at);
+    if (code >= A) column = column * 26 + ((code - A) % 32) + 1;
+    else if (code >= ZERO) row = row * 10 + code - ZERO;
+  }
+  return { row, column };
 }
 
 function rangeOf(reference: string): Range {
@@ -63,8 +69,7 @@ class Collector implements Visitor {
   open(tag: string, attributes: () => Attributes): void {
     if (!this.inData) {
       this.inData = tag === 'sheetData';
-      if (tag === 'mergeCell')
-        this.merges.push(rangeOf(attributes().ref ?? ''));
+      if (tag === 'mergeCell') this.merge(attributes().ref ?? '');
     } else if (tag === 'c') {
       this.cell = attributes();
       this.isFormula = false;
@@ -91,7 +96,12 @@ class Collector implements Visitor {
     if (tag === 'sheetData') this.inData = false;
     if (tag !== 'c' || !this.inData) return;
     const value = this.valueOf(this.runs.take());
-    if (value !== undefined) this.keep(value);
+    if (value !== undefined && !this.done) this.keep(value);
+  }
+
+  private merge(reference: string): void {
+    if (this.merges.push(rangeOf(reference)) > MOST_MERGES)
+      throw new BadFile('workbook_too_complex');
   }
 
   private valueOf(stored: string | undefined): Cell | undefined {
