@@ -6,7 +6,7 @@ import Gradient from '../Gradient';
 import { useScrollProps, type Refresh } from './useScrollProps';
 
 interface Props {
-  /** A HomeHeader or TitleBar, which stays while the rest scrolls. */
+  /** A UserBar or TitleBar, which stays while the rest scrolls. */
   header?: ReactNode;
   /** From `useRefresh`. */
   refresh?: Refresh;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import HomeHeader from '../../components/HomeHeader';
+import UserBar from '../../components/UserBar';
 import Page from '../../components/Page';
 import { QueryStatus } from '../../components/QueryView';
 import { useMeQuery } from '../../hooks/queries/useMeQuery';
@@ -15,7 +15,7 @@ export default function ProgressScreen(): ReactElement {
   const type = useExamType(me.examTypes);
   const refresh = useRefresh(useStats(type));
   return (
-    <Page header={<HomeHeader user={me} />} refresh={refresh}>
+    <Page header={<UserBar user={me} />} refresh={refresh}>
       {/* With no results, only the account can bring news of the first. */}
       {type === undefined && <QueryStatus query={account} />}
       <ProgressContent

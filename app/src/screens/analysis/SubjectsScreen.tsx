@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import NoResults from '../../components/Analysis/NoResults';
 import SubjectAverages from '../../components/Analysis/SubjectAverages';
 import ExamTypeSwitcher from '../../components/ExamTypeSwitcher';
-import HomeHeader from '../../components/HomeHeader';
+import UserBar from '../../components/UserBar';
 import Page from '../../components/Page';
 import QueryView from '../../components/QueryView';
 import { useStats } from '../../hooks/queries/useStats';
@@ -18,7 +18,7 @@ export default function SubjectsScreen(): ReactElement {
   const query = useStats(type);
   const refresh = useRefresh(query);
   return (
-    <Page header={<HomeHeader user={me} />} refresh={refresh}>
+    <Page header={<UserBar user={me} />} refresh={refresh}>
       <ExamTypeSwitcher
         types={me.examTypes}
         value={type}

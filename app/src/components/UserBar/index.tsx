@@ -16,10 +16,7 @@ interface Props {
 }
 
 /** The header of a role's tabs: who is signed in, with a student's sections or a staff member's role. */
-export default function HomeHeader({
-  user,
-  onOpenAccount,
-}: Props): ReactElement {
+export default function UserBar({ user, onOpenAccount }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const sections = user.role === 'student' ? user.sections : [];
