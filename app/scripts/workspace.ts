@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -23,13 +23,13 @@ export function captures(text: string, pattern: RegExp): string[] {
 
 /** Runs one of React Native's own scripts in the app's folder and returns its output. */
 export function runReactNative(script: string, args: string[]): string {
-  return execFileSync(
+  const { status, stdout } = spawnSync(
     process.execPath,
     [inPackages('react-native', script), ...args],
-    {
-      cwd: APP,
-      encoding: 'utf8',
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
+    { cwd: APP, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] },
   );
+  if (status !== 0) {
+    throw new Error(`react-native/${script} failed.\n${stdout}`);
+  }
+  return stdout;
 }
