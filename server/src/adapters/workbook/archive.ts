@@ -34,10 +34,10 @@ function inflate(packed: Buffer, declared: number, room: number): Buffer {
 
 export async function unpack(file: Buffer): Promise<Parts> {
   const zip = await fromBufferPromise(file);
-  if (zip.entryCount > MOST_PARTS) throw new BadFile('workbook_too_complex');
   const parts = new Map<string, Buffer>();
   let room: number = WORKBOOK_LIMITS.unpackedBytes;
   for await (const entry of zip.eachEntry() as AsyncIterable<Entry>) {
+    if (zip.entriesRead > MOST_PARTS) throw new BadFile('workbook_too_complex');
     if (entry.isEncrypted()) throw new BadFile('file_encrypted');
     const { fileDataStart: start } = await zip.readLocalFileHeaderPromise(
       entry,
@@ -45,7 +45,7 @@ export async function unpack(file: Buffer): Promise<Parts> {
     );
     const packed = file.subarray(start, start + entry.compressedSize);
     const part =
-      entry.compressionMethod === STORED
+      entry.compressionMethod === STORED || packed.length === 0
         ? packed
         : inflate(packed, entry.uncompressedSize, room);
     room -= part.length;

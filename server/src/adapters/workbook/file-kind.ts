@@ -12,6 +12,6 @@ export function otherKindOf(file: Buffer): PlainCause | null {
   if (/^(PK|%PDF)/.test(start)) return null;
   // School systems export web pages and XML under the name .xls.
   if (/^\W*<(\?xml|!doctype|html|table)/i.test(start)) return 'file_is_xls';
-  const isText = !/[^\0\t\n\r -\xff]/.test(start);
+  const isText = /^\xff\xfe|^[\t\n\r -\xff]+$/.test(start);
   return isText && /[,;\t]/.test(start) ? 'file_is_csv' : null;
 }

@@ -9,7 +9,7 @@ export const POOL_LIMITS = {
   /** A file that has waited this long gets a thread of its own. */
   patienceMs: 150,
   /** An idle thread that holds more is replaced, which gives the memory back at once. */
-  idleMb: 64,
+  idleMb: 76,
 };
 export type PoolLimits = typeof POOL_LIMITS;
 

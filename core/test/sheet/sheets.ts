@@ -1,0 +1,57 @@
+import { countsAt, EXAMS, sheetHeaders, type ExamType } from '../../src/rules';
+import {
+  readSheets,
+  textCell,
+  type Cell,
+  type Range,
+  type Sheet,
+  type SheetOutcome,
+} from '../../src/rules/sheet';
+
+export type Row = (Cell | null)[];
+
+export const TYT = sheetHeaders(EXAMS.TYT);
+export const AYT = sheetHeaders(EXAMS.AYT);
+export const LGS = sheetHeaders(EXAMS.LGS);
+export const COUNTS = [30, 8, 2, 10, 5, 5, 20, 10, 10, 7, 6, 7];
+export const OTHER_COUNTS = [1, 2, 37, 3, 4, 13, 5, 6, 29, 7, 8, 5];
+
+export function sheet(rows: Row[], name = 'Sayfa1', merges: Range[] = []) {
+  const built: Sheet = { name, rows: new Map(), merges, truncated: false };
+  rows.forEach((row, rowIndex) => {
+    const cells = new Map<number, Cell>();
+    row.forEach((value, index) => {
+      const cell = typeof value === 'string' ? textCell(value) : value;
+      if (cell !== null && cell !== undefined) cells.set(index + 1, cell);
+    });
+    if (cells.size > 0) built.rows.set(rowIndex + 1, cells);
+  });
+  return built;
+}
+
+export const read = (rows: Row[], type: ExamType = 'TYT') =>
+  readSheets([sheet(rows)], type);
+
+export function rowsOf(outcome: SheetOutcome) {
+  if (!outcome.ok) throw new Error(outcome.error.message);
+  return outcome.rows;
+}
+
+export function errorOf(outcome: SheetOutcome) {
+  if (outcome.ok) throw new Error('The sheet was accepted');
+  return outcome.error;
+}
+
+/** The scored rows as a teacher would type them: the number, then every count. */
+export function scored(outcome: SheetOutcome) {
+  return rowsOf(outcome).scored.map(({ studentNo, marks }) => [
+    studentNo,
+    ...Array.from({ length: marks.length / 3 }, (_, subject) => {
+      const { correct, wrong, blank } = countsAt(marks, subject);
+      return [correct, wrong, blank];
+    }).flat(),
+  ]);
+}
+
+export const without = (rows: Row[], dropped: RegExp) =>
+  rows.map(row => row.filter((_, at) => !dropped.test(String(rows[0]![at]))));

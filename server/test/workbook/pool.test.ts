@@ -1,0 +1,71 @@
+import { expect, onTestFinished, test } from 'vitest';
+import {
+  POOL_LIMITS,
+  ReaderPool,
+  type PoolLimits,
+} from '../../src/adapters/workbook/pool';
+
+const ANSWERED = { threadId: expect.any(Number) };
+const TOO_COMPLEX = { ok: false, error: { code: 'workbook_too_complex' } };
+
+function open(limits: Partial<PoolLimits> = {}, worker = './moody-worker.mjs') {
+  const pool = new ReaderPool(new URL(worker, import.meta.url), {
+    ...POOL_LIMITS,
+    timeoutMs: 60_000,
+    ...limits,
+  });
+  onTestFinished(() => pool.close());
+  return {
+    pool,
+    run: (order: string) => pool.run({ file: Buffer.from(order), type: 'TYT' }),
+  };
+}
+
+test('one warm thread reads file after file', async () => {
+  const { run } = open();
+  expect(await run('read')).toEqual(await run('read'));
+});
+
+test.each(['throw', 'exit', 'hoard'])(
+  'a thread that meets "%s" is replaced, and the next file is read',
+  async order => {
+    const { run } = open({ threads: 1, heapMb: 16 });
+    expect(await Promise.all([run(order), run('read')])).toMatchObject([
+      TOO_COMPLEX,
+      ANSWERED,
+    ]);
+  },
+);
+
+test('a thread that overruns is replaced', async () => {
+  const { run } = open({ threads: 1, timeoutMs: 1000 });
+  expect(await Promise.all([run('hang'), run('read')])).toMatchObject([
+    TOO_COMPLEX,
+    ANSWERED,
+  ]);
+});
+
+test('a thread that is left holding much memory is replaced', async () => {
+  const { run } = open();
+  const first = await run('swell');
+  expect(first).toEqual(ANSWERED);
+  expect(await run('read')).not.toEqual(first);
+});
+
+test('a file that hangs does not hold up the others, and closing ends it', async () => {
+  const { pool, run } = open();
+  const hung = run('hang').catch(String);
+  expect(await Promise.all([run('read'), run('read')])).toEqual([
+    ANSWERED,
+    ANSWERED,
+  ]);
+  await pool.close();
+  expect(await hung).toContain('closed');
+  await expect(run('read')).rejects.toThrow('closed');
+});
+
+test("a worker that cannot start is the server's fault, each time", async () => {
+  const { run } = open({}, './missing.mjs');
+  await expect(run('read')).rejects.toThrow('did not start');
+  await expect(run('read')).rejects.toThrow('did not start');
+});
