@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
-import { space } from '../../theme';
+import { space, spread, useCramped } from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import RowCard from '../RowCard';
@@ -20,6 +20,7 @@ const SHOWN_AT_FIRST = 8;
 export default function ExamList({ nets, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
+  const cramped = useCramped();
   const [all, setAll] = useState(false);
   const shown = nets.slice(all ? 0 : -SHOWN_AT_FIRST).reverse();
   return (
@@ -34,7 +35,7 @@ export default function ExamList({ nets, onOpen }: Props): ReactElement {
           subtitle={formats.day(date)}
           onPress={() => onOpen(examId)}
           trailing={
-            <View>
+            <View style={cramped && styles.inLine}>
               <AppText variant="button" align="right">
                 {t('analysis.nets', { net: formats.number(net) })}
               </AppText>
@@ -63,5 +64,6 @@ export default function ExamList({ nets, onOpen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  inLine: { ...spread, flexShrink: 1 },
   list: { gap: space.md, marginTop: space.md },
 });

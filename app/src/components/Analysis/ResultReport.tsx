@@ -13,6 +13,9 @@ import Tile, { TileRow } from '../Tile';
 import BigNet from './BigNet';
 import SubjectResultCard from './SubjectResultCard';
 
+/** The title bar may cut a longer name short, so it is repeated in full. */
+const LONG_NAME = 32;
+
 /** One exam: its totals, then each subject with the working, and any block not taken last. */
 export default function ResultReport({
   result,
@@ -21,7 +24,7 @@ export default function ResultReport({
 }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { subjects, penaltyDivisor: divisor, rounding } = result;
+  const { examName, subjects, penaltyDivisor: divisor, rounding } = result;
   const taken = subjects.filter(subject => subject.taken);
   const notTaken = subjects.filter(subject => !subject.taken);
   return (
@@ -46,7 +49,11 @@ export default function ResultReport({
           label={t('analysis.detail.blank')}
         />
       </TileRow>
-      <Card featured testID="exam-total">
+      <Card
+        featured
+        testID="exam-total"
+        title={examName.length > LONG_NAME ? examName : undefined}
+      >
         <View style={spread}>
           <BigNet net={result.totalNet} maxNet={result.maxNet} />
           <AppText variant="caption" color="second">

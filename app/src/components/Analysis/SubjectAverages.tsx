@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
-import { spread } from '../../theme';
+import { space, spread, useCramped } from '../../theme';
 import { subjectLabel } from '../../utils/subjects';
 import AppText from '../AppText';
 import Bar from '../Bar';
@@ -21,10 +21,11 @@ interface AverageProps {
 function AverageCard({ subject, recentCount }: AverageProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
+  const cramped = useCramped();
   const { key, rate, netsToGain, examCount, weakest, low } = subject;
   return (
     <Card accessible featured={weakest} testID={`average-${key}`}>
-      <View style={spread}>
+      <View style={cramped ? spread : styles.head}>
         <View style={styles.name}>
           <AppText variant="rowTitle">{subjectLabel(key)}</AppText>
           {weakest && (
@@ -100,5 +101,12 @@ export default function SubjectAverages({
 }
 
 const styles = StyleSheet.create({
-  name: { ...spread, flexShrink: 1, justifyContent: 'flex-start' },
+  head: { ...spread, flexWrap: 'nowrap', alignItems: 'flex-start' },
+  name: {
+    ...spread,
+    columnGap: space.sm,
+    alignSelf: 'center',
+    flexShrink: 1,
+    justifyContent: 'flex-start',
+  },
 });

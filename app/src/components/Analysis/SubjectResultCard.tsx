@@ -58,7 +58,7 @@ export default function SubjectResultCard({
         </AppText>
         {taken && (
           <AppText
-            variant="caption"
+            variant="bodyStrong"
             color="second"
           >{`${correct} − ${wrong} ÷ ${divisor} ${equals} ${net}`}</AppText>
         )}

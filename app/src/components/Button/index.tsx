@@ -34,7 +34,12 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-const LOOKS: Record<ButtonKind, { color: ColorName; fill?: ColorName }> = {
+interface Look {
+  color: ColorName;
+  fill?: ColorName;
+}
+
+const LOOKS: Record<ButtonKind, Look> = {
   main: { color: 'onAction', fill: 'action' },
   accent: { color: 'onAccent', fill: 'accent' },
   quiet: { color: 'text' },
@@ -54,7 +59,11 @@ export default function Button({
   style,
 }: Props): ReactElement {
   const colors = useColors();
-  const { color, fill } = LOOKS[kind];
+  const look = LOOKS[kind];
+  const { color, fill }: Look =
+    disabled && !busy
+      ? { color: 'second', fill: look.fill && 'hairline' }
+      : look;
   return (
     <Touchable
       onPress={onPress}
@@ -120,7 +129,7 @@ const styles = StyleSheet.create({
   },
   tall: { minHeight: 50 },
   outlined: { borderWidth: 1 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: 0.8 },
   label: { flexShrink: 1 },
   pair: { gap: space.md },
   across: { flexDirection: 'row', alignItems: 'center' },

@@ -1,5 +1,11 @@
 import { useId, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, typography, useColors } from '../../theme';
 import AppText from '../AppText';
@@ -12,7 +18,7 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-const { fontFamily, fontSize } = typography.reading;
+const { fontFamily, fontSize, lineHeight } = typography.reading;
 
 export default function Field({
   label,
@@ -68,6 +74,8 @@ const styles = StyleSheet.create({
   input: {
     fontFamily,
     fontSize,
+    // Without it a browser clips the dot of İ; with it iOS sets the text off centre.
+    ...Platform.select({ web: { lineHeight } }),
     minHeight: 48,
     padding: space.md,
     borderRadius: radius.control,

@@ -28,7 +28,7 @@ export default memo(function Gradient({ kind }: Props): ReactElement {
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 1 1"
+        viewBox="0 0 100 100"
         preserveAspectRatio="none"
       >
         <Defs>
@@ -44,7 +44,7 @@ export default memo(function Gradient({ kind }: Props): ReactElement {
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width={1} height={1} fill={`url(#${id})`} />
+        <Rect width={100} height={100} fill={`url(#${id})`} />
       </Svg>
     </View>
   );

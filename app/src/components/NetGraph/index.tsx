@@ -20,6 +20,7 @@ import {
 } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
+import EdgeFade from './EdgeFade';
 import { daysBetween, layOut, type Frame } from './geometry';
 import Marks from './Marks';
 import Overview from './Overview';
@@ -35,6 +36,7 @@ interface Props {
 const SURROUND = 4 * space.lg;
 /** Over a longer stretch, a day and month no longer say which year. */
 const DAYS_WITHOUT_YEARS = 300;
+const FADE_WIDTH = 32;
 /** These three are at normal text size, and grow with it. */
 const LINE_HEIGHT = 16;
 const AXIS_WIDTH = 28;
@@ -95,46 +97,64 @@ export default function NetGraph({ stats, onOpen }: Props): ReactElement {
             </AppText>
           ))}
         </View>
-        <ScrollView
-          ref={scroller}
-          horizontal
-          scrollEnabled={scrolls}
-          showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => {
-            scroll.current.offset = nativeEvent.contentOffset.x;
-            scrolled.setValue(nativeEvent.contentOffset.x);
-          }}
-          onContentSizeChange={contentWidth => {
-            if (
-              contentWidth === 0 ||
-              contentWidth === scroll.current.contentWidth
-            )
-              return;
-            scroll.current.contentWidth = contentWidth;
-            scroller.current?.scrollToEnd({ animated: false });
-          }}
-        >
-          <View
-            style={{
-              width: layout.width,
-              height: frame.height + space.xs + line * (withYears ? 2 : 1),
+        <View style={styles.plot}>
+          <ScrollView
+            ref={scroller}
+            horizontal
+            scrollEnabled={scrolls}
+            showsHorizontalScrollIndicator={false}
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent }) => {
+              scroll.current.offset = nativeEvent.contentOffset.x;
+              scrolled.setValue(nativeEvent.contentOffset.x);
+            }}
+            onContentSizeChange={contentWidth => {
+              if (
+                contentWidth === 0 ||
+                contentWidth === scroll.current.contentWidth
+              )
+                return;
+              scroll.current.contentWidth = contentWidth;
+              scroller.current?.scrollToEnd({ animated: false });
             }}
           >
-            <Plot
-              layout={layout}
-              height={frame.height}
-              firstRecent={firstRecent}
-            />
-            <Marks
-              layout={layout}
-              frame={frame}
-              firstRecent={firstRecent}
-              withYears={withYears}
-              onOpen={onOpen}
-            />
-          </View>
-        </ScrollView>
+            <View
+              style={{
+                width: layout.width,
+                height: frame.height + space.xs + line * (withYears ? 2 : 1),
+              }}
+            >
+              <Plot
+                layout={layout}
+                height={frame.height}
+                firstRecent={firstRecent}
+              />
+              <Marks
+                layout={layout}
+                frame={frame}
+                firstRecent={firstRecent}
+                withYears={withYears}
+                onOpen={onOpen}
+              />
+            </View>
+          </ScrollView>
+          {scrolls && (
+            <>
+              <EdgeFade
+                side="left"
+                width={FADE_WIDTH}
+                scrolled={scrolled}
+                restsAt={0}
+              />
+              <EdgeFade
+                side="right"
+                width={FADE_WIDTH}
+                scrolled={scrolled}
+                restsAt={layout.width - frame.width}
+              />
+            </>
+          )}
+        </View>
       </View>
       {scrolls && (
         <Overview
@@ -172,6 +192,7 @@ export default function NetGraph({ stats, onOpen }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   graph: { flexDirection: 'row' },
+  plot: { flex: 1 },
   tick: { position: 'absolute', right: 6 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   dot: { width: 12, height: 12, borderWidth: 2, borderRadius: radius.round },

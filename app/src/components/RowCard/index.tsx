@@ -1,7 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, shadow, space, spread, useColors } from '../../theme';
+import {
+  radius,
+  shadow,
+  space,
+  spread,
+  useColors,
+  useTextScale,
+} from '../../theme';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
@@ -20,6 +27,8 @@ interface Props {
   testID?: string;
 }
 
+const LEAST_TITLE_WIDTH = 110;
+
 export default function RowCard({
   title,
   subtitle,
@@ -31,6 +40,7 @@ export default function RowCard({
   testID,
 }: Props): ReactElement {
   const colors = useColors();
+  const flexBasis = LEAST_TITLE_WIDTH * useTextScale();
   const style = [
     styles.card,
     { backgroundColor: colors.card, borderColor: colors.cardEdge },
@@ -40,7 +50,7 @@ export default function RowCard({
       <View style={styles.row}>
         {leading}
         <View style={styles.middle}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, { flexBasis }]}>
             <AppText variant="rowTitle">{title}</AppText>
             {subtitle ? <AppText color="second">{subtitle}</AppText> : null}
           </View>
@@ -78,5 +88,5 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   middle: { ...spread, flex: 1 },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

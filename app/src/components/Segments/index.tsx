@@ -37,6 +37,7 @@ export default function Segments<T extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              options.length === 1 && styles.alone,
               outlined && [
                 styles.outlined,
                 { borderColor: chosen ? colors.link : colors.outline },
@@ -68,5 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.segment,
   },
+  // At full width, a lone segment would pass for the screen's main button.
+  alone: { flexGrow: 0, paddingHorizontal: space.xxl },
   outlined: { borderRadius: radius.control, borderWidth: 1 },
 });

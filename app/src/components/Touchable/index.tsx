@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -13,10 +15,21 @@ interface Props extends Omit<PressableProps, 'style'> {
 }
 
 /** Anything that can be tapped: a button by default, large enough for a thumb, dimmed while pressed. */
-export default function Touchable({ style, ...rest }: Props): ReactElement {
+export default function Touchable({
+  role = 'button',
+  style,
+  ...rest
+}: Props): ReactElement {
+  // In a browser, Pressable lets the space bar work buttons only.
+  const onKeyDown = (event: GestureResponderEvent & { key: string }): void => {
+    if (event.key !== ' ' || role === 'button' || rest.disabled) return;
+    event.preventDefault();
+    rest.onPress?.(event);
+  };
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...Platform.select({ web: { onKeyDown } })}
       {...rest}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
