@@ -1,6 +1,6 @@
 import { ERROR_STATUS } from '@exam-results/core/constants';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { ApiError } from './api/ApiError';
+import { ApiError, failedWith } from './api/ApiError';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -38,7 +38,8 @@ export const queryClient = new QueryClient({
       gcTime: Infinity,
       refetchOnReconnect: true,
       retry: (failures, error) =>
-        failures < READ_RETRIES && statusOf(error) >= 500,
+        failures < READ_RETRIES &&
+        (statusOf(error) >= 500 || failedWith(error, 'discarded')),
       retryDelay: RETRY_DELAY_MS,
     },
     mutations: { networkMode: 'always', retry: false, gcTime: 0 },

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { setOffline, useConnection } from '../store';
 import { api } from './api';
 import { watchConnection } from './device/connectivity';
-import { clearDevice } from './session';
+import { recheckSession } from './session';
 
 const PROBE_INTERVAL_MS = 4000;
 
@@ -29,7 +29,7 @@ export function watchDevice(): () => void {
     connected ? probeServer() : setOffline(true),
   );
   const appState = AppState.addEventListener('change', state => {
-    if (state === 'active') void clearDevice('expired');
+    if (state === 'active') void recheckSession();
     focusManager.setFocused(state === 'active');
   });
   return () => {

@@ -1,10 +1,13 @@
 import { create } from 'zustand';
 
 /** Offline means no network, or a server that did not answer the last request. */
-export const useConnection = create(() => ({ offline: false }));
+export const useConnection = create(() => ({ offline: false, outages: 0 }));
 
 export function setOffline(offline: boolean): void {
-  useConnection.setState({ offline });
+  useConnection.setState(({ outages }) => ({
+    offline,
+    outages: outages + Number(offline),
+  }));
 }
 
 export function useOffline(): boolean {

@@ -43,9 +43,12 @@ export default function DeletionDialog({
   // Once a try has gone unanswered, a later refusal does not prove that nothing was deleted.
   const [inDoubt, setInDoubt] = useState(false);
 
+  // The last counts stay while a cleared cache is fetched again, so the dialog holds still.
+  const [counts, setCounts] = useState(stored.data);
+  if (stored.data && stored.data !== counts) setCounts(stored.data);
+
   const word = t('account.deletion.word');
-  const consequences =
-    stored.data && consequencesOf(t, deletion, role, stored.data);
+  const consequences = counts && consequencesOf(t, deletion, role, counts);
   const failure =
     error &&
     (inDoubt || !wasAnswered(error)
@@ -70,7 +73,7 @@ export default function DeletionDialog({
         })
       }
     >
-      {stored.data?.lastAdmin && (
+      {counts?.lastAdmin && (
         <Notice
           tone="caution"
           text={t('account.deleteAccount.lastAdmin', { command: CREATE_ADMIN })}

@@ -1,5 +1,5 @@
 import { ERASURE_HEADER, ERROR_STATUS } from '@exam-results/core/constants';
-import { setOffline, useSession } from '../../store';
+import { setOffline, useConnection, useSession } from '../../store';
 import { serverAddress } from '../device/serverAddress';
 import type { RawReply } from '../device/types';
 import { clearDevice, sessionSignal } from '../session/clearDevice';
@@ -22,6 +22,11 @@ export interface ExchangeOptions {
 }
 
 type Send = (outgoing: Outgoing) => Promise<RawReply>;
+
+function wentOffline(): ApiError {
+  setOffline(true);
+  return new ApiError('unreachable');
+}
 
 /** Sends until the caller gives up or the session ends. Null means that no answer came. */
 async function attempt(
@@ -74,12 +79,14 @@ export async function exchange(
   { signal, dropIfErased = false }: ExchangeOptions = {},
 ): Promise<RawReply> {
   const { token, erasureMark } = useSession.getState();
+  const { outages } = useConnection.getState();
   const reply = await attempt(path, send, token, signal);
   const failure =
     reply && reply.status >= 400 ? failureOf(reply.status, reply.body) : null;
   const unreachable = reply === null || failure?.code === 'unreachable';
-  setOffline(unreachable);
-  if (unreachable) throw new ApiError('unreachable');
+  if (unreachable) throw wentOffline();
+  // An answer that was already on its way when the network went does not show that it is back.
+  if (useConnection.getState().outages === outages) setOffline(false);
 
   if (token !== null && reply.status === ERROR_STATUS.unauthenticated) {
     const { deletionUnanswered } = useSession.getState();
@@ -106,6 +113,5 @@ export async function exchange(
 export function jsonOf<T>(reply: RawReply): T {
   const body = parseJson(reply.body);
   if (body !== undefined) return body as T;
-  setOffline(true);
-  throw new ApiError('unreachable');
+  throw wentOffline();
 }

@@ -34,14 +34,13 @@ const DOOMED: Record<'data' | 'expired', (query: Query) => boolean> = {
     state.data !== undefined && Date.now() - state.dataUpdatedAt > CACHE_MS,
 };
 
-function endSession(farewell: Farewell | null): Promise<void> {
+function endSession(farewell: Farewell | null): void {
   session.abort();
   session = new AbortController();
   useSession.setState({ ...SIGNED_OUT, farewell });
   queryClient.clear();
   chooseExamType(null);
   hideToast();
-  return inTurn(forgetToken);
 }
 
 /** Cancels the reads in flight. What is on screen is fetched again; the rest goes, keys and all. */
@@ -70,9 +69,11 @@ export async function clearDevice(
     !queryClient.getQueryCache().getAll().some(DOOMED.expired)
   )
     return;
-  const removals = [removeSavedCache(), inTurn(clearFiles)];
-  if (scope === 'everything') removals.push(endSession(farewell));
+  // The token goes first: a launch without one finishes whatever a crash cut short.
+  const removals = scope === 'everything' ? [inTurn(forgetToken)] : [];
+  removals.push(removeSavedCache(), inTurn(clearFiles));
+  if (scope === 'everything') endSession(farewell);
   else dropAnswers(DOOMED[scope]);
-  // One store failing must not spare the others. What is left goes at the next start or 401.
+  // One store failing must not spare the others.
   await Promise.allSettled(removals);
 }

@@ -21,6 +21,16 @@ export async function resumeSession(): Promise<void> {
   useSession.setState({ ready: true });
 }
 
+/** On returning to the app: the cache may have expired, or another browser tab may have signed out. */
+export async function recheckSession(): Promise<void> {
+  const { token } = useSession.getState();
+  if (token === null) return;
+  await clearDevice('expired');
+  const stored = await readToken().catch(() => token);
+  if (stored !== token && useSession.getState().token === token)
+    await clearDevice('everything', 'sessionEnded');
+}
+
 export async function beginSession({ token, user }: SignIn): Promise<void> {
   await clearDevice('everything');
   await saveToken(token);
