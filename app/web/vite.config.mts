@@ -1,6 +1,8 @@
 import react from '@vitejs/plugin-react';
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 
 const here = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
@@ -8,10 +10,29 @@ const here = (path: string): string =>
 const plain = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 const extensions = [...plain.map(extension => `.web${extension}`), ...plain];
 
+/** Emits offline.js, headed by this build's files, whose names change with their content. */
+function offlineWorker(): Plugin {
+  return {
+    name: 'offline-worker',
+    enforce: 'post',
+    generateBundle(_, bundle) {
+      const files = Object.keys(bundle).filter(name =>
+        name.startsWith('assets/'),
+      );
+      const version = createHash('sha256').update(files.join()).digest('hex');
+      this.emitFile({
+        type: 'asset',
+        fileName: 'offline.js',
+        source: `const BUILD = ${JSON.stringify({ version, files })};\n${readFileSync(here('offline.js'), 'utf8')}`,
+      });
+    },
+  };
+}
+
 export default defineConfig(({ mode }) => ({
   root: here('.'),
   base: '/app/',
-  plugins: [react()],
+  plugins: [react(), offlineWorker()],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
     global: 'globalThis',

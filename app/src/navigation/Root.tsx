@@ -3,8 +3,12 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  findFocusedRoute,
+  type LinkingOptions,
+  type ParamListBase,
 } from '@react-navigation/native';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useMeQuery } from '../hooks/queries/useMeQuery';
 import { MeContext } from '../hooks/useMe';
 import AccountPendingScreen from '../screens/auth/AccountPendingScreen';
@@ -21,6 +25,15 @@ const HOMES: Record<Role, ComponentType> = {
   admin: AdminStack,
 };
 
+/** Makes a browser's back button go back a screen. The address names the screen, and no person or exam. */
+const BROWSER_HISTORY: LinkingOptions<ParamListBase> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: state =>
+    `${window.location.pathname}?screen=${findFocusedRoute(state)?.name}`,
+  getStateFromPath: () => undefined,
+};
+
 /** Each stack has a container of its own, so that no route outlives a sign-out or a change of role. */
 function Contained({ stack: Stack }: { stack: ComponentType }): ReactElement {
   const { page } = useColors();
@@ -31,7 +44,11 @@ function Contained({ stack: Stack }: { stack: ComponentType }): ReactElement {
   );
   return (
     // The browser's history keeps titles, so none may name a user or an exam.
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      linking={BROWSER_HISTORY}
+      documentTitle={{ enabled: false }}
+    >
       <Stack />
     </NavigationContainer>
   );
