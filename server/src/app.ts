@@ -6,6 +6,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { Context } from './context';
+import { Refusal } from './errors';
 import { accountRoutes } from './features/accounts/routes';
 import { authRoutes } from './features/auth/routes';
 import { coachRoutes } from './features/coach/routes';
@@ -16,7 +17,7 @@ import { statsRoutes } from './features/stats/routes';
 import { uploadRoutes } from './features/uploads/routes';
 import { guardRoutes } from './http/access';
 import { answers, OK, type Api } from './http/api';
-import { answerErrors } from './http/errorAnswers';
+import { answerError } from './http/errorAnswers';
 import { publishOpenApi } from './http/openApi';
 import { serveWebApp } from './http/webApp';
 
@@ -53,6 +54,7 @@ export async function buildApp(
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy:
       options.proxyCount > 0 && ((_, hop) => hop < options.proxyCount),
+    frameworkErrors: answerError,
     bodyLimit: 100_000,
     requestTimeout: 120_000,
   }).withTypeProvider<ZodTypeProvider>();
@@ -60,7 +62,10 @@ export async function buildApp(
   app.setValidatorCompiler(validatorCompiler);
   // The compiler holds answers to their schemas, and the tests check each one, so requests do not.
   app.setSerializerCompiler(() => JSON.stringify);
-  answerErrors(app);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is no such call.');
+  });
 
   await app.register(helmet, {
     contentSecurityPolicy: {

@@ -1,8 +1,7 @@
 import { ERROR_STATUS } from '@exam-results/core/constants';
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { loggable, Refusal } from '../errors';
-import type { Api } from './api';
 
 export function invalidInput(
   problems: { field: string; message?: string }[],
@@ -36,21 +35,17 @@ function asRefusal(error: FastifyError): Refusal {
 }
 
 /** Gives every failure the shape `{code, message, details?}`, and logs those of the server's making. */
-export function answerErrors(app: Api): void {
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { body, cause } = asRefusal(error);
-    if (cause !== undefined) {
-      const route = `${request.method} ${request.routeOptions.url}`;
-      request.log.error({ route, error: loggable(cause) }, body.code);
-    }
-    if (body.details?.retryAfterMinutes)
-      reply.header('retry-after', body.details.retryAfterMinutes * 60);
-    return reply
-      .code(ERROR_STATUS[body.code])
-      .type('application/json')
-      .send(body);
-  });
-  app.setNotFoundHandler(() => {
-    throw new Refusal('not_found', 'There is no such call.');
-  });
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { body, cause } = asRefusal(error);
+  if (cause !== undefined) {
+    const route = `${request.method} ${request.routeOptions.url}`;
+    request.log.error({ route, error: loggable(cause) }, body.code);
+  }
+  if (body.details?.retryAfterMinutes)
+    reply.header('retry-after', body.details.retryAfterMinutes * 60);
+  reply.code(ERROR_STATUS[body.code]).type('application/json').send(body);
 }
