@@ -10,7 +10,7 @@ import { readToken } from '../services/device/tokenVault';
 
 jest.mock('axios', () => ({ request: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('../services/device/documents', () => ({}));
 jest.mock('../services/device/transfer', () => ({}));

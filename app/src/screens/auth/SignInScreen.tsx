@@ -13,6 +13,7 @@ import LanguageSwitch from '../../components/LanguageSwitch';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { useRequestCode } from '../../hooks/mutations/useRequestCode';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { errorText } from '../../i18n/errorText';
 import type { SignedOutRoutes } from '../../navigation/routes';
 import { useSession } from '../../store';
@@ -28,6 +29,7 @@ const schema = object({ email: emailRule(INVALID) });
 export default function SignInScreen({ navigation }: Props): ReactElement {
   const { t } = useTranslation();
   const farewell = useSession(state => state.farewell);
+  const keyboardOpen = useKeyboardOpen();
   const request = useRequestCode();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { email: '' },
@@ -54,7 +56,7 @@ export default function SignInScreen({ navigation }: Props): ReactElement {
         />
       )}
       <View style={styles.welcome}>
-        <ExamSheet height={190} />
+        {!keyboardOpen && <ExamSheet height={190} />}
         <AppText variant="heading" level={1} align="center">
           {t('common.appName')}
         </AppText>
