@@ -3,7 +3,7 @@ import { EXAMS } from '@exam-results/core/constants';
 import type { ExamFields, Preview } from '@exam-results/core/contract';
 import { totalSteps } from '@exam-results/core/rules';
 import type { SheetRows } from '@exam-results/core/sheet';
-import type { Context } from '../../context';
+import type { Context, Store } from '../../context';
 import type { Queries } from '../../db/database';
 import { insertAll } from '../../db/insertAll';
 import { Refusal } from '../../errors';
@@ -166,7 +166,11 @@ async function stage(
 }
 
 export async function previewUpload(
-  { db, clock, workbooks }: Context,
+  {
+    db,
+    clock,
+    workbooks,
+  }: Store & { workbooks: Pick<Context['workbooks'], 'read'> },
   actor: Actor,
   report: Report,
 ): Promise<Preview> {
