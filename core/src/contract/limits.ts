@@ -11,6 +11,8 @@ export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 10;
 export const REPORTS_PER_DAY = 3;
 export const PLAN_DAYS = 7;
+/** Older nets add little to the advice, and a small model's context is short. */
+export const NETS_SENT = 10;
 
 /** The rules of each typed field, for the app's forms and the server's schemas alike. */
 export const FIELD_LIMITS = {

@@ -1,5 +1,6 @@
 import {
   EXAMS,
+  NETS_SENT,
   RECENT_EXAMS,
   type ExamType,
   type Language,
@@ -15,9 +16,6 @@ import { historyOf, type Sitting } from '../stats/history';
 import { checkedAdvice, type Advice } from './advice';
 import { holdGeneration, releaseGeneration, spendGeneration } from './quota';
 import { latestReport, saveReport } from './reports';
-
-/** Older nets add little to the advice, and a small model's context is short. */
-const NETS_SENT = 10;
 
 function figuresOf(examType: ExamType, history: Sitting[]): Figures {
   const exam = EXAMS[examType];
