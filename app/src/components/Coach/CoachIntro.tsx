@@ -1,4 +1,4 @@
-import { RECENT_EXAMS } from '@exam-results/core/constants';
+import { NETS_SENT, RECENT_EXAMS } from '@exam-results/core/constants';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,7 @@ export default function CoachIntro(): ReactElement {
           points={[
             t('coach.sent.type'),
             t('coach.sent.rates', { exams: RECENT_EXAMS }),
-            t('coach.sent.nets'),
+            t('coach.sent.nets', { exams: NETS_SENT }),
           ]}
         />
         <PointList

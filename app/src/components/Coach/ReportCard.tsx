@@ -24,9 +24,6 @@ export default function ReportCard({ report, children }: Props): ReactElement {
   return (
     <Card featured testID="report-card">
       <View style={spread}>
-        <AppText variant="title" level={2}>
-          {t('coach.report.title', { type: report.examType })}
-        </AppText>
         <Pill
           raised
           tone={report.sample ? 'caution' : 'info'}
@@ -34,7 +31,14 @@ export default function ReportCard({ report, children }: Props): ReactElement {
           label={t(report.sample ? 'coach.sample.mark' : 'coach.ai.mark')}
         />
       </View>
-      <AppText color="second">{t('coach.report.generated', { when })}</AppText>
+      <View>
+        <AppText variant="title" level={2}>
+          {t('coach.report.title', { type: report.examType })}
+        </AppText>
+        <AppText color="second">
+          {t('coach.report.generated', { when })}
+        </AppText>
+      </View>
       {report.outdated && (
         <Notice tone="caution" text={t('coach.report.outdated')} />
       )}

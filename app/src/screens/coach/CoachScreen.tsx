@@ -34,30 +34,25 @@ export default function CoachScreen(): ReactElement {
   const noModel = state.data?.configured === false;
 
   function reportView(examType: ExamType, report: Report | null): ReactElement {
-    const generate = (
-      <GenerateButton
-        type={examType}
-        report={report}
-        state={state.data}
-        generation={generation}
-      />
-    );
-    if (report === null)
-      return (
-        <EmptyState
-          title={t('coach.none.title', { type: examType })}
-          text={noModel ? undefined : t('coach.none.text')}
-        >
-          {generate}
-        </EmptyState>
-      );
     return (
       <>
-        <ReportCard report={report}>
-          <ExportButtons key={report.id} report={report} />
-        </ReportCard>
-        {generate}
-        <ReportText report={report} />
+        {report === null ? (
+          <EmptyState
+            title={t('coach.none.title', { type: examType })}
+            text={noModel ? undefined : t('coach.none.text')}
+          />
+        ) : (
+          <ReportCard report={report}>
+            <ExportButtons key={report.id} report={report} />
+          </ReportCard>
+        )}
+        <GenerateButton
+          type={examType}
+          report={report}
+          state={state.data}
+          generation={generation}
+        />
+        {report && <ReportText report={report} />}
       </>
     );
   }

@@ -67,14 +67,14 @@ export default function GenerateButton({
   // A failure is old news once a newer report has arrived after all.
   const failed =
     failure?.type === type &&
-    failure.replaces === report?.id &&
+    (report === null || report.id === failure.replaces) &&
     obstacle === undefined;
   return (
     <View style={styles.stack}>
       <Button
         kind={report === null ? 'main' : 'quiet'}
         icon={Sparkles}
-        label={t('coach.generate.label')}
+        label={t(failed ? 'common.retry' : 'coach.generate.label')}
         busy={writing !== undefined}
         disabled={obstacle !== undefined}
         onPress={generate}
@@ -82,13 +82,7 @@ export default function GenerateButton({
       <AppText role="status" color="second" align="center">
         {progress ?? obstacle ?? left}
       </AppText>
-      {failed && (
-        <Notice
-          tone="bad"
-          text={failureText(t, failure.error)}
-          onRetry={generate}
-        />
-      )}
+      {failed && <Notice tone="bad" text={failureText(t, failure.error)} />}
     </View>
   );
 }

@@ -19,7 +19,7 @@ const STYLE = html`<style>
     margin: 0;
     color: ${light.text};
     font:
-      11pt/1.5 -apple-system,
+      10.5pt/1.4 -apple-system,
       Roboto,
       Arial,
       sans-serif;
@@ -67,7 +67,7 @@ const STYLE = html`<style>
   }
   th,
   td {
-    padding: 6pt 12pt 6pt 0;
+    padding: 5pt 12pt 5pt 0;
     text-align: left;
     vertical-align: top;
   }
@@ -132,8 +132,8 @@ export function reportDocument(
         <table>
           <thead>
             <tr>
-              <th style="width: 8%">${t('coach.plan.columns.day')}</th>
-              <th style="width: 15%">${t('coach.plan.columns.subject')}</th>
+              <th style="width: 9%">${t('coach.plan.columns.day')}</th>
+              <th style="width: 14%">${t('coach.plan.columns.subject')}</th>
               <th style="width: 10%" class="minutes">
                 ${t('coach.plan.columns.time')}
               </th>

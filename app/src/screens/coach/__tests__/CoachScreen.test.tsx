@@ -11,6 +11,7 @@ import {
   CACHE,
   allFiles,
   contentOf,
+  gate,
   putFile,
   resetPhone,
 } from '../../../services/device/__tests__/fakePhone';
@@ -165,6 +166,21 @@ test('withdrawing consent removes the report and its PDF, and asks for neither a
   expect(screen.queryByText(REPORT.assessment)).toBeNull();
   expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain('Görev');
   expect(JSON.stringify(axios.request.mock.calls)).not.toContain('ai-report');
+});
+
+test('an answer that arrives after the withdrawal, before any new erasure mark, is not cached', async () => {
+  await openCoach();
+  const { opened, open } = gate();
+  const answer = axios.request.getMockImplementation();
+  axios.request.mockImplementationOnce(request =>
+    opened.then(() => answer(request)),
+  );
+  await press('Generate assessment');
+  await press(/Allow AI/, { role: 'switch' });
+  open();
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(queryClient.isMutating()).toBe(0);
+  expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain('Görev');
 });
 
 test('two taps in one frame generate once, with more patience than the server has', async () => {
