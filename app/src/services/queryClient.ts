@@ -19,6 +19,11 @@ function statusOf(error: Error): number {
   return error instanceof ApiError ? error.status : 0;
 }
 
+/** The thing no longer exists, or the user may no longer see it. */
+export function isRefusal(error: Error | null): boolean {
+  return error !== null && REFUSALS.includes(statusOf(error));
+}
+
 /**
  * Cached data is shown at once and always checked against the server. It is kept until the device
  * is cleared or it expires (see session/savedCache). Requests are tried even when the device
@@ -26,10 +31,9 @@ function statusOf(error: Error): number {
  */
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
-    // What the user may no longer see, or what no longer exists, must not linger.
+    // What the server now refuses must not linger.
     onError(error, query) {
-      if (REFUSALS.includes(statusOf(error)))
-        query.setState({ data: undefined });
+      if (isRefusal(error)) query.setState({ data: undefined });
     },
   }),
   defaultOptions: {

@@ -1,6 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import { QueryStatus } from '../../components/QueryView';
 import TitleBar from '../../components/TitleBar';
@@ -8,6 +10,7 @@ import { useStats } from '../../hooks/queries/useStats';
 import { useStudent } from '../../hooks/queries/useStudent';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { SharedRoutes } from '../../navigation/routes';
+import { isRefusal } from '../../services/queryClient';
 import { availableType } from '../../store';
 import ProgressContent from './ProgressContent';
 
@@ -37,16 +40,24 @@ export default function StudentProgressScreen({
         />
       }
     >
-      {student.data ? (
+      {student.data && (
         <ProgressContent
           types={student.data.examTypes}
           type={type}
           onChooseType={setChosen}
           studentId={studentId}
         />
-      ) : (
-        <QueryStatus query={student} />
       )}
+      {!student.data &&
+        (isRefusal(student.error) ? (
+          <EmptyState
+            icon={UserX}
+            title={t('analysis.studentGone')}
+            text={t('analysis.studentGoneWhy')}
+          />
+        ) : (
+          <QueryStatus query={student} />
+        ))}
     </Page>
   );
 }
