@@ -17,3 +17,16 @@ export function phraseRule(phrase: string): StringSchema<string> {
     .required()
     .test(typed => foldName(typed) === foldName(phrase));
 }
+
+/** A name as the server stores it: on one line, with single spaces, and not blank. */
+export function nameRule(
+  maxLength: number,
+  messages: { missing: string; tooLong: string },
+): StringSchema<string> {
+  return string()
+    .transform((typed: string) =>
+      foldName(typed) === '' ? '' : typed.replace(/\s+/g, ' ').trim(),
+    )
+    .required(messages.missing)
+    .max(maxLength, messages.tooLong);
+}

@@ -15,6 +15,8 @@ import Touchable from '../Touchable';
 interface Props {
   title: string;
   subtitle?: string;
+  /** Pills under the title. */
+  badges?: ReactNode;
   /** Usually a Disc. */
   leading?: ReactNode;
   /** A figure or a pill at the far end; it drops below the title when there is no room. */
@@ -32,6 +34,7 @@ const LEAST_TITLE_WIDTH = 110;
 export default function RowCard({
   title,
   subtitle,
+  badges,
   leading,
   trailing,
   children,
@@ -53,6 +56,7 @@ export default function RowCard({
           <View style={[styles.titles, { flexBasis }]}>
             <AppText variant="rowTitle">{title}</AppText>
             {subtitle ? <AppText color="second">{subtitle}</AppText> : null}
+            {badges ? <View style={styles.badges}>{badges}</View> : null}
           </View>
           {trailing}
         </View>
@@ -89,4 +93,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   middle: { ...spread, flex: 1 },
   titles: { flexGrow: 1, flexShrink: 1 },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    marginTop: space.xs,
+  },
 });
