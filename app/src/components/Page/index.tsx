@@ -12,8 +12,6 @@ interface Props {
   refresh?: Refresh;
   /** False when the child is a virtualised list: see `useScrollProps`. */
   scroll?: boolean;
-  /** No wash, as on the sign-in screens. */
-  plain?: boolean;
   children: ReactNode;
 }
 
@@ -22,7 +20,7 @@ export default function Page({
   header,
   refresh,
   scroll = true,
-  plain = false,
+
   children,
 }: Props): ReactElement {
   const colors = useColors();
@@ -30,7 +28,7 @@ export default function Page({
   const scrollProps = useScrollProps(refresh);
   return (
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
-      {!plain && <Gradient kind="wash" />}
+      <Gradient kind="wash" />
       <View
         role="main"
         style={[

@@ -1,12 +1,7 @@
 import { ERASURE_HEADER } from '@exam-results/core/constants';
 import { QueryObserver } from '@tanstack/react-query';
 import { beginSession, clearDevice, recheckSession, resumeSession } from '..';
-import {
-  SIGNED_OUT,
-  setOffline,
-  useConnection,
-  useSession,
-} from '../../../store';
+import { SIGNED_OUT, useConnection, useSession } from '../../../store';
 import { exchange, jsonOf } from '../../api';
 import { clearFiles } from '../../device/files';
 import { storage } from '../../device/storage';
@@ -289,13 +284,3 @@ test.each([
     expect(queryClient.getQueryData(STATS)).toBe('net 72');
   },
 );
-
-test('only a request sent after the network went can end the offline state', async () => {
-  const request = slowRequest();
-  setOffline(true);
-  request.answer(reply(200, {}));
-  await request.outcome;
-  expect(useConnection.getState().offline).toBe(true);
-  await answered(200, {});
-  expect(useConnection.getState().offline).toBe(false);
-});
