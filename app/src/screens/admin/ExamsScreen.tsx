@@ -1,0 +1,43 @@
+import type { Exam } from '@exam-results/core/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import OfflineReason from '../../components/OfflineReason';
+import { QueryStatus } from '../../components/QueryView';
+import RowList from '../../components/RowList';
+import ExamRow from '../../components/Staff/ExamRow';
+import ListHeading from '../../components/Staff/ListHeading';
+import { useExams } from '../../hooks/queries/useStaffLists';
+import { useRefresh } from '../../hooks/useRefresh';
+import StaffPage from '../staff/StaffPage';
+import FirstSteps from './FirstSteps';
+import RemoveExamDialog from './RemoveExamDialog';
+
+export default function ExamsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useExams();
+  const refresh = useRefresh(query);
+  const [removing, setRemoving] = useState<Exam | null>(null);
+  return (
+    <StaffPage>
+      <RowList
+        refresh={refresh}
+        items={query.data}
+        keyOf={exam => exam.id}
+        header={
+          <>
+            <ListHeading title={t('admin.exams.tab')} />
+            <OfflineReason text={t('admin.offline')} />
+            <QueryStatus query={query} />
+          </>
+        }
+        empty={<FirstSteps />}
+        renderRow={exam => (
+          <ExamRow exam={exam} onRemove={() => setRemoving(exam)} />
+        )}
+      />
+      {removing && (
+        <RemoveExamDialog exam={removing} onClose={() => setRemoving(null)} />
+      )}
+    </StaffPage>
+  );
+}

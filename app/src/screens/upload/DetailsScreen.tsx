@@ -1,0 +1,103 @@
+import type { ExamFields } from '@exam-results/core/contract';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import FormField from '../../components/FormField';
+import Notice from '../../components/Notice';
+import OfflineReason from '../../components/OfflineReason';
+import Page from '../../components/Page';
+import FormCard from '../../components/Staff/FormCard';
+import SendProgress from '../../components/Staff/SendProgress';
+import { usePreviewUpload } from '../../hooks/mutations/usePreviewUpload';
+import { useFormats } from '../../hooks/useFormats';
+import type { UploadRoutes } from '../../navigation/staffRoutes';
+import { useOffline } from '../../store';
+import { readTypedDay } from '../../utils/typedDay';
+import {
+  refusedField,
+  showRefusal,
+  type FieldsByCode,
+} from '../staff/refusedFields';
+import { canRetry, previewFailureText } from './failures';
+import FileChooser from './FileChooser';
+import StepBar from './StepBar';
+import TypeChoice from './TypeChoice';
+import { useDraft } from './useDraft';
+
+type Props = NativeStackScreenProps<UploadRoutes, 'UploadDetails'>;
+
+const REFUSED: FieldsByCode<ExamFields> = {
+  future_date: 'date',
+  wrong_exam_type: 'type',
+};
+
+export default function DetailsScreen({ navigation }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const offline = useOffline();
+  const { form, file, setPreviewed } = useDraft();
+  const { control } = form;
+  const [{ mutate, reset, isPending, error }, sent] = usePreviewUpload();
+  const day = readTypedDay(useWatch({ control, name: 'date' }));
+
+  function submit(): void {
+    if (file === null || offline || isPending) return;
+    void form.handleSubmit(fields =>
+      mutate(
+        { file, fields },
+        {
+          onSuccess(preview) {
+            setPreviewed({ preview, file, fields });
+            navigation.navigate('UploadPreview');
+          },
+          onError: refusal => showRefusal(t, form, refusal, REFUSED),
+        },
+      ),
+    )();
+  }
+
+  return (
+    <Page header={<StepBar step="details" />}>
+      <FileChooser onChosen={reset} disabled={isPending} />
+      <FormCard>
+        <FormField
+          control={control}
+          name="name"
+          label={t('upload.details.name')}
+          hint={t('upload.details.nameHint')}
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('date')}
+        />
+        <TypeChoice />
+        <FormField
+          control={control}
+          name="date"
+          label={t('upload.details.date')}
+          // The day in words shows at once if the day and the month were swapped.
+          hint={day ? formats.day(day) : t('upload.details.dateHint')}
+          inputMode="decimal"
+          autoComplete="off"
+          selectTextOnFocus
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
+      </FormCard>
+      {error && !refusedField(error, REFUSED) && (
+        <Notice tone="bad" text={previewFailureText(t, error)} />
+      )}
+      <OfflineReason text={t('upload.offline')} />
+      <Button
+        label={t(canRetry(error) ? 'common.retry' : 'upload.details.next')}
+        onPress={submit}
+        busy={isPending}
+        disabled={offline || file === null}
+      />
+      {isPending && <SendProgress sent={sent} />}
+    </Page>
+  );
+}

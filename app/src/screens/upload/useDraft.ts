@@ -1,0 +1,76 @@
+import { EXAM_TYPES } from '@exam-results/core/constants';
+import type { ExamFields, Preview } from '@exam-results/core/contract';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Workbook } from '../../hooks/mutations/usePickWorkbook';
+import { useMe } from '../../hooks/useMe';
+import { discardWorkbook } from '../../services/device/workbookPicker';
+import { useExamType } from '../../store';
+import { typedDay } from '../../utils/typedDay';
+import { examSchema } from './examForm';
+
+/** A preview, with what it was made from. */
+export interface Previewed {
+  preview: Preview;
+  file: Workbook;
+  fields: ExamFields;
+}
+
+/** What the steps of one upload share. It lives in memory only, and outlasts going back a step. */
+export interface Draft {
+  form: UseFormReturn<ExamFields>;
+  file: Workbook | null;
+  previewed: Previewed | null;
+  chooseFile: (file: Workbook) => void;
+  setPreviewed: (previewed: Previewed) => void;
+  /** Lets go of the file and the preview. */
+  finish: () => void;
+}
+
+export const DraftContext = createContext<Draft | null>(null);
+
+export function useNewDraft(): Draft {
+  const { t } = useTranslation();
+  const { today, examTypes } = useMe();
+  const type = useExamType(examTypes) ?? EXAM_TYPES[0];
+  const form = useForm<ExamFields>({
+    defaultValues: { name: '', type, date: '' },
+    resolver: yupResolver(examSchema(t, today)),
+  });
+  const [file, setFile] = useState<Workbook | null>(null);
+  const [previewed, setPreviewed] = useState<Previewed | null>(null);
+
+  // The app's copy goes when another is picked, and however the upload ends.
+  useEffect(
+    () => () => {
+      if (file) void discardWorkbook(file);
+    },
+    [file],
+  );
+
+  return {
+    form,
+    file,
+    previewed,
+    setPreviewed,
+    chooseFile(chosen) {
+      // Preset now and not at the start, when `today` may still have been the cache's.
+      if (form.getValues('date') === '') form.setValue('date', typedDay(today));
+      form.clearErrors('type');
+      setFile(chosen);
+      setPreviewed(null);
+    },
+    finish() {
+      setFile(null);
+      setPreviewed(null);
+    },
+  };
+}
+
+export function useDraft(): Draft {
+  const draft = useContext(DraftContext);
+  if (draft === null) throw new Error('useDraft needs a step of an upload');
+  return draft;
+}
