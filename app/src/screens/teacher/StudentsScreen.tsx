@@ -17,6 +17,7 @@ import { chooseExamType, useExamType } from '../../store';
 import { space } from '../../theme';
 import StaffPage from '../staff/StaffPage';
 import NoStudents from './NoStudents';
+import { shownRanking } from './shownRanking';
 import { useSectionChoice } from './useSectionChoice';
 
 export default function StudentsScreen(): ReactElement {
@@ -32,9 +33,7 @@ export default function StudentsScreen(): ReactElement {
     <StaffPage>
       <RowList
         refresh={refresh}
-        items={query.data?.filter(
-          ({ sectionId }) => section === null || sectionId === section,
-        )}
+        items={query.data && shownRanking(query.data, section)}
         keyOf={({ sectionId, studentId }) => `${sectionId}/${studentId}`}
         empty={<NoStudents />}
         header={

@@ -1,0 +1,16 @@
+import type { RankedStudent } from '@exam-results/core/contract';
+
+/** One section's rows, or all of them, with the sections that have no result of the type at the end. */
+export function shownRanking(
+  rows: readonly RankedStudent[],
+  section: string | null,
+): RankedStudent[] {
+  if (section !== null) return rows.filter(row => row.sectionId === section);
+  const ranked = new Set(
+    rows.filter(row => row.rank !== null).map(row => row.sectionId),
+  );
+  return [
+    ...rows.filter(row => ranked.has(row.sectionId)),
+    ...rows.filter(row => !ranked.has(row.sectionId)),
+  ];
+}
