@@ -18,13 +18,16 @@ export default function SectionFilter({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (sections.length < 2) return null;
+  const inOrder = [...sections].sort((a, b) =>
+    a.name.localeCompare(b.name, 'tr', { numeric: true }),
+  );
   return (
     <Segments
       outlined
       label={t('teacher.section')}
       options={[
         { value: '', label: t('teacher.allSections') },
-        ...sections.map(({ id, name }) => ({ value: id, label: name })),
+        ...inOrder.map(({ id, name }) => ({ value: id, label: name })),
       ]}
       value={value ?? ''}
       onChange={id => onChange(id || null)}
