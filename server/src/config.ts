@@ -65,7 +65,7 @@ const settingsSchema = z
       .string()
       .regex(/^[\x21-\x7e]+$/, 'must be one word of ASCII characters')
       .optional(),
-    AI_TIMEOUT_MS: wholeNumber(1, 3_600_000).default(60_000),
+    AI_TIMEOUT_MS: wholeNumber(1, 300_000).default(60_000),
     TIME_ZONE: z
       .string()
       .refine(isTimeZone, 'must be a time zone such as Europe/Istanbul')
