@@ -5,6 +5,8 @@ export const DAY = 24 * HOUR;
 export interface Clock {
   /** The instant `offsetMs` from now, as stored: ISO text in UTC, which sorts by time. */
   instant(offsetMs?: number): string;
+  /** Milliseconds since an instant. */
+  since(instant: string): number;
   /** The calendar day in the institution's time zone. */
   today(): string;
 }
@@ -14,6 +16,7 @@ export function clockIn(timeZone: string, now: () => number = Date.now): Clock {
   const days = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short' });
   return {
     instant: (offsetMs = 0) => new Date(now() + offsetMs).toISOString(),
+    since: instant => now() - Date.parse(instant),
     today: () => days.format(now()),
   };
 }

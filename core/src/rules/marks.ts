@@ -1,3 +1,5 @@
+import type { ExamDef } from './exams';
+
 /**
  * One student's answers in one exam: a character per count (correct, wrong, blank), subject by
  * subject. A count n is the character with code 48 + n, so "N82" is 30 correct, 8 wrong, 2 blank.
@@ -12,7 +14,7 @@ export interface Counts {
 }
 
 const ZERO = 48;
-export const MARKS_PER_SUBJECT = 3;
+const MARKS_PER_SUBJECT = 3;
 
 export function packMarks(subjects: readonly Counts[]): Marks {
   return subjects
@@ -29,4 +31,13 @@ export function countsAt(marks: Marks, subjectIndex: number): Counts {
     wrong: marks.charCodeAt(at + 1) - ZERO,
     blank: marks.charCodeAt(at + 2) - ZERO,
   };
+}
+
+/** The marks of several exams of one type, written one after another. */
+export function splitMarks(exam: ExamDef, joined: string): Marks[] {
+  const size = exam.subjects.length * MARKS_PER_SUBJECT;
+  const marks: Marks[] = [];
+  for (let at = 0; at < joined.length; at += size)
+    marks.push(joined.slice(at, at + size));
+  return marks;
 }

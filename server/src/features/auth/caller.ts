@@ -62,8 +62,9 @@ export async function callerOf(
   const tokenHash = hashOf(token);
   const [found] = await findByToken(db.direct, { tokenHash });
   if (!found) throw signedOut();
-  if (found.last_used_at < clock.instant(-USE_PRECISION)) {
-    if (found.last_used_at < clock.instant(-TOKEN_LIFE)) throw signedOut();
+  const unused = clock.since(found.last_used_at);
+  if (unused > TOKEN_LIFE) throw signedOut();
+  if (unused > USE_PRECISION) {
     await db.write(tx =>
       tx
         .updateTable('tokens')

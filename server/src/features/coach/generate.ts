@@ -41,7 +41,7 @@ export async function generateReport(
     const student = await findUser(tx, 'key', studentKey);
     if (!student?.ai_consent_at)
       throw new Refusal('consent_required', 'The student has not allowed AI.');
-    const history = await historyOf(tx, { studentKey, type });
+    const { sittings: history } = await historyOf(tx, studentKey, type);
     if (history.length === 0)
       throw new Refusal('no_results', `The student has no ${type} results.`);
     if (!model)

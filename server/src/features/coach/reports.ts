@@ -24,7 +24,7 @@ export async function saveReport(
   const content: Content = {
     ...made.advice,
     sample: made.sample,
-    basedOnExamIds: made.history.map(sitting => sitting.examId),
+    basedOnExamIds: made.history.map(sitting => sitting.exam.examId),
     basis: basisOf(made.history),
   };
   const columns = {
@@ -55,12 +55,12 @@ export async function latestReport(
       () => new Refusal('not_found', 'There is no report for this exam type.'),
     );
   const { basis, ...content } = JSON.parse(row.content) as Content;
-  const outdated = basis !== basisOf(await historyOf(db, { studentKey, type }));
+  const { sittings } = await historyOf(db, studentKey, type);
   return {
     id: row.id,
     examType: type,
     ...content,
     createdAt: row.created_at,
-    outdated,
+    outdated: basis !== basisOf(sittings),
   };
 }

@@ -25,13 +25,9 @@ export function statsRoutes(app: Api, { db }: Context): void {
     studentId: string | undefined,
     work: (tx: Queries, studentKey: number) => Promise<T>,
   ): Promise<T> {
+    if (!studentId) return work(db.direct, caller.key);
     return db.read(async tx =>
-      work(
-        tx,
-        studentId
-          ? (await readableStudent(tx, caller, studentId)).key
-          : caller.key,
-      ),
+      work(tx, (await readableStudent(tx, caller, studentId)).key),
     );
   }
 

@@ -1,10 +1,5 @@
-import {
-  EXAMS,
-  RECENT_EXAMS,
-  type ExamType,
-} from '@exam-results/core/constants';
-import { MARKS_PER_SUBJECT, type Marks } from '@exam-results/core/rules';
-import { sql } from 'kysely';
+import { RECENT_EXAMS, type ExamType } from '@exam-results/core/constants';
+import { sql, type AliasableExpression, type Expression } from 'kysely';
 import type { Queries } from '../../db/database';
 
 /**
@@ -38,11 +33,33 @@ export async function recalculate(
   );
 }
 
-/** Splits a standing's `recent` into its exams. */
-export function recentMarks(type: ExamType, recent: string | null): Marks[] {
-  const size = EXAMS[type].subjects.length * MARKS_PER_SUBJECT;
-  const joined = recent ?? '';
-  return Array.from({ length: joined.length / size }, (_, at) =>
-    joined.slice(at * size, (at + 1) * size),
-  );
+/** One more than the classmates who have a higher last total. Null for a student who is not ranked. */
+export function rankInFirstSection(
+  db: Queries,
+  studentKey: Expression<number>,
+  type: Expression<ExamType>,
+): AliasableExpression<number | null> {
+  return db
+    .selectFrom('memberships as own')
+    .innerJoin('standings as mine', 'mine.student_key', 'own.user_key')
+    .select(eb =>
+      eb
+        .selectFrom('memberships as mate')
+        .select(sql<number>`count(*) + 1`.as('rank'))
+        .whereRef('mate.section_key', '=', 'own.section_key')
+        .where('mate.ranked', '=', 1)
+        .where('mine.last_steps', '<', inner =>
+          inner
+            .selectFrom('standings')
+            .select('standings.last_steps')
+            .whereRef('standings.exam_type', '=', 'mine.exam_type')
+            .whereRef('standings.student_key', '=', 'mate.user_key'),
+        )
+        .as('rank'),
+    )
+    .where('own.user_key', '=', studentKey)
+    .where('own.position', '=', 0)
+    .where('own.ranked', '=', 1)
+    .where('mine.exam_type', '=', type)
+    .$asScalar();
 }

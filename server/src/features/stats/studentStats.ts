@@ -11,52 +11,17 @@ import {
   questionTotal,
   scoreOf,
   totalSteps,
+  type Marks,
 } from '@exam-results/core/rules';
-import { compiledOnce, type Argument } from '../../db/compiledOnce';
 import type { Queries } from '../../db/database';
 import { Refusal } from '../../errors';
-import { historyOf, sittings, type Sitting } from './history';
-import { missedExams } from './sectionExams';
-
-type Whose = Argument<{ studentKey: number; type: ExamType }>;
-
-const missedBy = compiledOnce((db, arg: Whose) =>
-  missedExams(db, arg('type')).where(
-    'memberships.user_key',
-    '=',
-    arg('studentKey'),
-  ),
-);
-
-/** How many classmates in the student's first section have a higher last total. No row when unranked. */
-const aheadOf = compiledOnce((db, arg: Whose) =>
-  db
-    .selectFrom('memberships as own')
-    .innerJoin('standings as mine', 'mine.student_key', 'own.user_key')
-    .select(eb =>
-      eb
-        .selectFrom('memberships as mate')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('mate.section_key', '=', 'own.section_key')
-        .where('mate.ranked', '=', 1)
-        .where('mine.last_steps', '<', inner =>
-          inner
-            .selectFrom('standings')
-            .select('standings.last_steps')
-            .whereRef('standings.exam_type', '=', 'mine.exam_type')
-            .whereRef('standings.student_key', '=', 'mate.user_key'),
-        )
-        .as('count'),
-    )
-    .where('own.user_key', '=', arg('studentKey'))
-    .where('own.position', '=', 0)
-    .where('own.ranked', '=', 1)
-    .where('mine.exam_type', '=', arg('type')),
-);
+import type { ExamLabel } from './examLabels';
+import { historyOf } from './history';
 
 function toResult(
   examType: ExamType,
-  { examId, examName, date, marks }: Sitting,
+  { examId, examName, date }: Omit<ExamLabel, 'examKey'>,
+  marks: Marks,
 ): Result {
   return {
     examId,
@@ -74,19 +39,13 @@ export async function statsOf(
   withResults: boolean,
 ): Promise<Stats> {
   const exam = EXAMS[type];
-  const history = await historyOf(db, { studentKey, type });
-  const [missed] = await missedBy(db, { studentKey, type });
-  const [ahead] = await aheadOf(db, { studentKey, type });
+  const { sittings, missed, rank } = await historyOf(db, studentKey, type);
 
-  const recent = history.slice(-RECENT_EXAMS).map(sitting => sitting.marks);
-  const { status, slope, subjects, reasons } = analyse(
-    exam,
-    recent,
-    missed ?? null,
-  );
+  const recent = sittings.slice(-RECENT_EXAMS).map(sitting => sitting.marks);
+  const { status, slope, subjects, reasons } = analyse(exam, recent, missed);
   const [before, last] = recent.slice(-2);
   let previous: number | null = null;
-  const nets = history.map(({ examId, examName, date, marks }) => {
+  const nets = sittings.map(({ exam: { examId, examName, date }, marks }) => {
     const steps = totalSteps(exam, marks);
     const change = previous === null ? null : netOf(exam, steps - previous);
     previous = steps;
@@ -109,9 +68,9 @@ export async function statsOf(
       .filter(subject => subject.weakest)
       .map(subject => subject.key),
     riskReasons: reasons.map(reason => reason.code),
-    rankInSection: ahead ? (ahead.count ?? 0) + 1 : null,
+    rankInSection: rank,
     results: withResults
-      ? history.map(sitting => toResult(type, sitting))
+      ? sittings.map(sitting => toResult(type, sitting.exam, sitting.marks))
       : undefined,
   };
 }
@@ -121,12 +80,22 @@ export async function resultOf(
   studentKey: number,
   examId: string,
 ): Promise<Result> {
-  const sitting = await sittings(db)
-    .select('exams.type')
+  const { type, marks, ...exam } = await db
+    .selectFrom('results')
+    .innerJoin('uploads', 'uploads.key', 'results.upload_key')
+    .innerJoin('exams', 'exams.key', 'uploads.exam_key')
+    .select([
+      'exams.id as examId',
+      'exams.name as examName',
+      'exams.type',
+      'exams.date',
+      'results.marks',
+    ])
+    .where('uploads.state', '=', 'live')
     .where('results.student_key', '=', studentKey)
     .where('exams.id', '=', examId)
     .executeTakeFirstOrThrow(
       () => new Refusal('not_found', 'The student has no result in this exam.'),
     );
-  return toResult(sitting.type, sitting);
+  return toResult(type, exam, marks);
 }

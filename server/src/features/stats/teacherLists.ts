@@ -5,7 +5,9 @@ import {
   byUrgency,
   netOf,
   ranked,
+  splitMarks,
   trendOf,
+  type Marks,
 } from '@exam-results/core/rules';
 import { alphabetically, groupBy } from '../../collections';
 import type { Queries } from '../../db/database';
@@ -16,7 +18,6 @@ import {
   type SectionRef,
 } from '../accounts/queries';
 import { missedExams } from './sectionExams';
-import { recentMarks } from './standings';
 
 interface Member {
   key: number;
@@ -79,6 +80,9 @@ async function membersOf(
 const lastNetOf = (type: ExamType, { lastSteps }: Member): number | null =>
   lastSteps === null ? null : netOf(EXAMS[type], lastSteps);
 
+const recentOf = (type: ExamType, { recent }: Member): Marks[] =>
+  splitMarks(EXAMS[type], recent ?? '');
+
 export async function rankingFor(
   db: Queries,
   teacherKey: number,
@@ -130,7 +134,7 @@ export async function rankingFor(
     lastNet: lastNetOf(type, student),
     lastDate: student.lastDate,
     olderThanLatest: olderThanLatest(student),
-    status: trendOf(EXAMS[type], recentMarks(type, student.recent)).status,
+    status: trendOf(EXAMS[type], recentOf(type, student)).status,
   }));
 }
 
@@ -152,7 +156,7 @@ export async function riskListFor(
       const [student] = places;
       const { reasons } = analyse(
         EXAMS[type],
-        recentMarks(type, student.recent),
+        recentOf(type, student),
         missedBy.get(key)?.[0] ?? null,
       );
       if (reasons.length === 0) continue;
