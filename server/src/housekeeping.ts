@@ -22,11 +22,12 @@ export async function dropExpiredPreviews({ db, clock }: Store): Promise<void> {
   });
 }
 
-/** Drops expired previews, and takes what was deleted out of SQLite's files. */
+/** Drops expired previews, takes what was deleted out of SQLite's files, and keeps its log short. */
 export async function tidy(store: Store): Promise<void> {
   await dropExpiredPreviews(store);
   // Compacting PostgreSQL locks its tables, so there the operator chooses the time.
   if (store.db.engine === 'sqlite') await wipe(store.db, 'if asked');
+  await store.db.checkpoint();
 }
 
 export function forgetOldRecords({ db, clock }: Store): Promise<void> {

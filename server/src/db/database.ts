@@ -16,6 +16,8 @@ export interface Database {
    * disk. The work must wait for nothing but its queries.
    */
   write<T>(work: Work<T>): Promise<T>;
+  /** Moves a long log into the database's file, so that no write has to do it before answering. */
+  checkpoint(): Promise<void>;
   /** Rewrites the database's files so that they hold nothing that was deleted before the call. */
   compact(): Promise<void>;
   close(): Promise<void>;

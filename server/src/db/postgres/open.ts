@@ -56,6 +56,8 @@ export async function openPostgres(
             return work(db);
           }),
       ),
+    // PostgreSQL does this in a process of its own.
+    checkpoint: () => Promise.resolve(),
     compact: () => compactPostgres(direct),
     close: () => inTurn(() => direct.destroy()),
   };
