@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import { SetupError } from '../errors';
 import type { Database } from './database';
 import { firstSchema } from './migrations/001-first-schema';
+import { narrowStandings } from './migrations/002-narrow-standings';
 
 /** In order. A released migration is never edited: a change is a new one at the end. */
-const MIGRATIONS = [firstSchema];
+const MIGRATIONS = [firstSchema, narrowStandings];
 
 export function refuseNewerSchema(version: number): void {
   if (version > MIGRATIONS.length) {

@@ -113,13 +113,12 @@ export interface Tables {
   results: InExamOrder & { student_key: number; steps: number; marks: Marks };
   unmatched_rows: { upload_key: number; sheet_row: number; student_no: string };
   reached_sections: InExamOrder & { section_key: number };
-  /** A student's last total and, in `recent`, the marks of their last three exams, oldest first. */
+  /** A student's last result, which ranks are read from. */
   standings: {
     exam_type: ExamType;
     student_key: number;
     last_upload_key: number;
     last_steps: number;
-    recent: string;
   };
 
   ai_reports: {

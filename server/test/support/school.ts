@@ -34,8 +34,9 @@ export async function openSchool({
   model = standInModel(5),
   proxyCount = 0,
   addRoutes = () => {},
+  storage = undefined,
 } = {}) {
-  const storage = await emptyStorage();
+  storage ??= await emptyStorage();
   const db = await openDatabase(storage, new URL('sqlite-worker.mjs', DIST));
   const time = { now: Date.parse('2026-12-15T09:00:00Z') };
   const mails = [];

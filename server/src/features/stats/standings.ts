@@ -1,36 +1,54 @@
 import { RECENT_EXAMS, type ExamType } from '@exam-results/core/constants';
-import { sql, type AliasableExpression, type Expression } from 'kysely';
+import {
+  sql,
+  type AliasableExpression,
+  type Expression,
+  type RawBuilder,
+} from 'kysely';
 import type { Queries } from '../../db/database';
 
-/**
- * Rebuilds the standings of every student in these uploads. It reads each student's last three
- * results from the end of the primary key, so its cost does not grow with their history.
- */
+/** Reads from the end of the primary key, so that a limit makes its cost independent of history. */
+function latestFirst(studentKey: string, type: ExamType): RawBuilder<unknown> {
+  return sql`
+    from results r join uploads u on u.key = r.upload_key
+    where r.student_key = ${sql.ref(studentKey)} and r.exam_type = ${type} and u.state = 'live'
+    order by r.exam_date desc, u.exam_key desc`;
+}
+
+/** Brings up to date the standing of every student in these uploads, whose states have changed. */
 export async function recalculate(
   db: Queries,
   type: ExamType,
   uploadKeys: number[],
 ): Promise<void> {
-  const affected = sql`select distinct student_key from results where upload_key in (${sql.join(uploadKeys)})`;
-  const newestFirst = sql`
-    from results r join uploads u on u.key = r.upload_key
-    where r.student_key = affected.student_key and r.exam_type = ${type} and u.state = 'live'
-    order by r.exam_date desc, u.exam_key desc`;
-
-  await sql`delete from standings where exam_type = ${type} and student_key in (${affected})`.execute(
+  const uploads = sql.join(uploadKeys);
+  const affected = sql`select distinct student_key from results where upload_key in (${uploads})`;
+  await sql`
+    delete from standings
+    where exam_type = ${type} and student_key in (${affected}) and last_upload_key in (${uploads})`.execute(
     db,
   );
   await sql`
-    insert into standings (exam_type, student_key, last_upload_key, last_steps, recent)
-    select last.exam_type, last.student_key, last.upload_key, last.steps, (
-      select string_agg(marks, '' order by exam_date, exam_key)
-      from (select r.marks, r.exam_date, u.exam_key ${newestFirst} limit ${sql.lit(RECENT_EXAMS)}) as recent
-    )
-    from (${affected}) as affected
-    join results last on last.student_key = affected.student_key
-      and last.upload_key = (select r.upload_key ${newestFirst} limit 1)`.execute(
+    insert into standings (exam_type, student_key, last_upload_key, last_steps)
+    select last.exam_type, last.student_key, last.upload_key, last.steps
+    from (${affected}) as affected, results as last
+    where last.student_key = affected.student_key
+      and last.upload_key = (select r.upload_key ${latestFirst('affected.student_key', type)} limit 1)
+    on conflict (exam_type, student_key)
+    do update set last_upload_key = excluded.last_upload_key, last_steps = excluded.last_steps`.execute(
     db,
   );
+}
+
+/** The marks of the last three exams of the student in this column, oldest first. Null with none. */
+export function recentMarks(
+  studentKey: string,
+  type: ExamType,
+): RawBuilder<string | null> {
+  return sql`(
+    select string_agg(marks, '' order by exam_date, exam_key)
+    from (select r.marks, r.exam_date, u.exam_key ${latestFirst(studentKey, type)} limit ${sql.lit(RECENT_EXAMS)}) as recent
+  )`;
 }
 
 /** One more than the classmates who have a higher last total. Null for a student who is not ranked. */

@@ -18,6 +18,7 @@ import {
   type SectionRef,
 } from '../accounts/queries';
 import { missedExams } from './sectionExams';
+import { recentMarks } from './standings';
 
 interface Member {
   key: number;
@@ -59,7 +60,7 @@ async function membersOf(
       'standings.last_steps as lastSteps',
       'uploads.exam_date as lastDate',
       'uploads.exam_key as lastExamKey',
-      'standings.recent',
+      recentMarks('users.key', type).as('recent'),
     ])
     .where(
       'memberships.section_key',
