@@ -243,6 +243,18 @@ describe('undo and removal', () => {
     await undo(admin, revived);
     expect(await netsOf(1)).toEqual([]);
   });
+
+  test('a correction keeps the name, and a revival takes its new spelling', async () => {
+    const { admin, statsOf } = await openClass(1);
+    async function shownAfter(name) {
+      const { examId } = await admin.upload([tytRow(1, 10)], { name });
+      return { examId, ...(await statsOf(1)).nets[0] };
+    }
+    const { examId } = await shownAfter('deneme1');
+    expect((await shownAfter('DENEME 1')).examName).toBe('deneme1');
+    await admin.ok('POST', `/exams/${examId}/remove`);
+    expect((await shownAfter('Deneme 1')).examName).toBe('Deneme 1');
+  });
 });
 
 test('the template is a workbook with the right headers and no rows', async () => {

@@ -87,6 +87,40 @@ test('a restore brings back everything but what was deleted since', async () => 
   ]);
 });
 
+test('an exam that a restore lost stays withheld from whoever deleted it', async () => {
+  const { run, serve, server, admin } = await install('sqlite');
+  const students = [];
+  for (const no of [1, 2, 3])
+    students.push(await server.as(await admin.addStudent(no)));
+  const file = join(scratchFolder(), 'backup.db');
+  run('backup', file);
+  const upload = (by, net) =>
+    by.upload(
+      [1, 2, 3].map(no => tytRow(no, net)),
+      { name: `Exam ${net}`, date: `2026-10-${net}` },
+    );
+  await upload(admin, 10);
+  await students[0].ok('DELETE', '/me/results');
+  await upload(admin, 20);
+  await students[1].ok('DELETE', '/me/results');
+  await server.stop();
+
+  for (let twice = 0; twice < 2; twice++)
+    expect(run('restore', file).status).toBe(0);
+  const { carry } = await serve();
+  expect(await carry(admin).items('/exams')).toEqual([]);
+  for (const net of [30, 20, 10])
+    expect(await upload(carry(admin), net)).toMatchObject({ version: 1 });
+  const stats = await Promise.all(
+    students.map(student => carry(student).get('/me/stats?type=TYT')),
+  );
+  expect(stats.map(({ nets }) => nets.map(point => point.net))).toEqual([
+    [20, 30],
+    [30],
+    [10, 20, 30],
+  ]);
+});
+
 test('a restore that is refused changes nothing', async () => {
   const { env, run, server, admin } = await install('sqlite');
   await admin.addStudent(1);
