@@ -1,7 +1,15 @@
+import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { build } from 'esbuild';
 
 /** Bundles the command and its worker threads into the folder given, or `dist` at the root. */
+const outdir = resolve(import.meta.dirname, process.argv[2] ?? '../dist');
+
+// Shared chunks are named by their content, so old ones would pile up.
+mkdirSync(outdir, { recursive: true });
+for (const name of readdirSync(outdir))
+  if (name.endsWith('.mjs')) rmSync(resolve(outdir, name));
+
 await build({
   absWorkingDir: import.meta.dirname,
   entryPoints: {
@@ -9,9 +17,14 @@ await build({
     'workbook-worker': 'src/adapters/workbook/worker.ts',
     'sqlite-worker': 'src/db/sqlite/worker.ts',
   },
-  outdir: resolve(import.meta.dirname, process.argv[2] ?? '../dist'),
+  outdir,
   outExtension: { '.js': '.mjs' },
   bundle: true,
+  splitting: true,
+  // Node holds a script's text for as long as it runs. Names stay, for stack traces.
+  minifyWhitespace: true,
+  minifySyntax: true,
+  lineLimit: 200,
   platform: 'node',
   target: 'node20',
   format: 'esm',

@@ -1,5 +1,5 @@
 import { isIP } from 'node:net';
-import { z } from 'zod';
+import * as z from 'zod';
 import { SetupError } from './errors';
 
 function wholeNumber(min: number, max: number): z.ZodCoercedNumber {

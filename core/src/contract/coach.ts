@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { examType, id, instant, language, subjectKey } from './common';
 
 export const reportRequestSchema = z.object({ type: examType, language });

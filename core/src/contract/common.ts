@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { EXAM_TYPES, SUBJECT_KEYS } from '../rules/exams';
 import { foldName, normalEmail } from '../rules/text';
 import { EMAIL_PATTERN, FIELD_LIMITS } from './limits';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { RISK_CODES } from '../rules/risk';
 import { STATUSES } from '../rules/trend';
 import { day, examType, id, subjectKey } from './common';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { day, examType, id, instant, typedName } from './common';
 import { FIELD_LIMITS } from './limits';
 import { REJECTION_CODES } from './vocabulary';

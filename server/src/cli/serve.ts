@@ -3,7 +3,7 @@ import { chatCompletionsModel } from '../adapters/model/chatCompletions';
 import type { Settings } from '../config';
 import { SetupError } from '../errors';
 import { listenUntilStopped } from './listen';
-import { withContext } from './withStore';
+import { withContext } from './withContext';
 
 export async function serve(settings: Settings): Promise<void> {
   const {

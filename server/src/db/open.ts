@@ -1,7 +1,6 @@
 import type { Settings } from '../config';
 import type { Database } from './database';
 import { migrate } from './migrate';
-import { openPostgres } from './postgres/open';
 import { openDataFolder } from './sqlite/folder';
 
 /** The database that the settings name, migrated. `sqliteWorker` is the bundle of sqlite/worker.ts. */
@@ -10,7 +9,9 @@ export async function openDatabase(
   sqliteWorker: URL,
 ): Promise<Database> {
   const database = settings.DATABASE_URL
-    ? await openPostgres(settings.DATABASE_URL)
+    ? await (
+        await import('./postgres/open')
+      ).openPostgres(settings.DATABASE_URL)
     : openDataFolder(settings.DATA_DIR, sqliteWorker);
   try {
     await migrate(database);

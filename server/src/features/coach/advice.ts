@@ -1,6 +1,6 @@
 import { EXAMS, PLAN_DAYS, type ExamType } from '@exam-results/core/constants';
 import { oneLine, subjectKey, type Report } from '@exam-results/core/contract';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export type Advice = Pick<Report, 'assessment' | 'plan'>;
 

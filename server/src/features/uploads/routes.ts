@@ -11,7 +11,7 @@ import {
   uploadSchema,
 } from '@exam-results/core/contract';
 import multipart from '@fastify/multipart';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Context } from '../../context';
 import { answers, OK, type Api } from '../../http/api';
 import { confirmUpload } from './confirm';
