@@ -30,7 +30,7 @@ export async function tidy(store: Store): Promise<void> {
   await store.db.checkpoint();
 }
 
-export function forgetOldRecords({ db, clock }: Store): Promise<void> {
+function forgetOldRecords({ db, clock }: Store): Promise<void> {
   return db.write(async tx => {
     await forgetOldSignIns(tx, clock);
     await forgetOldGenerations(tx, clock);

@@ -121,7 +121,7 @@ export const rankedStudentSchema = z.object({
 });
 export type RankedStudent = z.infer<typeof rankedStudentSchema>;
 
-export const riskReasonSchema = z.discriminatedUnion('code', [
+const riskReasonSchema = z.discriminatedUnion('code', [
   z.object({
     code: z.literal('falling'),
     slope: z.number(),

@@ -13,7 +13,7 @@ export const RISK_CODES = [
 ] as const;
 
 /** A last net this many percent or more under the one before is a drop. */
-export const DROP_PERCENT = 10;
+const DROP_PERCENT = 10;
 
 export interface MissedExam {
   examId: string;

@@ -7,7 +7,7 @@ import { narrowStandings } from './migrations/002-narrow-standings';
 /** In order. A released migration is never edited: a change is a new one at the end. */
 const MIGRATIONS = [firstSchema, narrowStandings];
 
-export function refuseNewerSchema(version: number): void {
+function refuseNewerSchema(version: number): void {
   if (version > MIGRATIONS.length) {
     throw new SetupError(
       `This database is from a newer release (schema ${version}; this release knows ${MIGRATIONS.length}). ` +

@@ -2,8 +2,9 @@ import { EXAMS, packMarks } from '@exam-results/core/rules';
 import { expect, test, vi } from 'vitest';
 import { completion, startChatServer, week } from '../support/chatServer';
 import { rowOf } from '../support/client';
+import { onPostgres } from '../support/databases';
 import { install } from '../support/installation';
-import { asBytes, onPostgres, storedBytes } from '../support/storage';
+import { asBytes, storedBytes } from '../support/storage';
 
 /** A student whose name, address, number and marks are found in no one else's. */
 function person(n: number) {

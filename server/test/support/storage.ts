@@ -1,13 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import pg from 'pg';
 import { onTestFinished } from 'vitest';
-
-/** With this set to a superuser's address, the whole suite runs on PostgreSQL. */
-const POSTGRES = process.env.TEST_DATABASE_URL;
-export const onPostgres = Boolean(POSTGRES);
+import { askPostgres, newDatabase } from './databases';
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'exam-results-test-'));
@@ -15,26 +10,11 @@ export function scratchFolder() {
   return folder;
 }
 
-export async function askPostgres(statement: string, address = POSTGRES) {
-  const client = new pg.Client(address);
-  await client.connect();
-  return (await client.query(statement).finally(() => client.end())).rows;
-}
-
 /** The settings of an empty database that lasts for the test. */
-export async function emptyStorage(
-  engine = onPostgres ? 'postgres' : 'sqlite',
-) {
-  const DATA_DIR = join(scratchFolder(), 'data');
-  if (engine === 'sqlite') return { DATA_DIR };
-  const url = new URL(POSTGRES);
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await askPostgres(`create database ${name}`);
-  onTestFinished(
-    async () => void (await askPostgres(`drop database ${name} with (force)`)),
-  );
-  url.pathname = name;
-  return { DATA_DIR, DATABASE_URL: url.href };
+export async function emptyStorage(engine?: 'sqlite') {
+  const { storage, drop } = await newDatabase(scratchFolder(), engine);
+  onTestFinished(async () => void (await drop()));
+  return storage;
 }
 
 /** Every byte below a folder, one character each. */

@@ -8,7 +8,7 @@ import {
 const ANSWERED = { threadId: expect.any(Number) };
 const TOO_COMPLEX = { ok: false, error: { code: 'workbook_too_complex' } };
 
-function open(limits: Partial<PoolLimits> = {}, worker = './moody-worker.mjs') {
+function open(limits: Partial<PoolLimits> = {}, worker = './moodyWorker.mjs') {
   const pool = new ReaderPool(new URL(worker, import.meta.url), {
     ...POOL_LIMITS,
     timeoutMs: 60_000,

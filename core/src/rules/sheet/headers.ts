@@ -3,11 +3,10 @@ import { foldLetters } from '../text';
 import type { Cell, Cells } from './types';
 
 /** Doğru (correct), Yanlış (wrong), Boş (blank). */
-export const PARTS = ['D', 'Y', 'B'] as const;
-export type Part = (typeof PARTS)[number];
+const PARTS = ['D', 'Y', 'B'] as const;
 
 /** What a header stands for. */
-export type Field = 'studentNo' | `${SubjectKey}_${Part}`;
+export type Field = 'studentNo' | `${SubjectKey}_${(typeof PARTS)[number]}`;
 
 /** Spares the folding of numbers and sentences, of which a sheet can hold a million. */
 const COULD_BE_HEADER = /^\D.{0,39}$/s;

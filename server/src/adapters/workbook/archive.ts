@@ -1,7 +1,7 @@
 import { constants, crc32, inflateRawSync } from 'node:zlib';
 import { WORKBOOK_LIMITS } from '@exam-results/core/constants';
 import { fromBufferPromise, type Entry } from 'yauzl';
-import { BadFile } from './bad-file';
+import { BadFile } from './badFile';
 
 /** A workbook's files by their path, in small letters. */
 export type Parts = ReadonlyMap<string, Buffer>;

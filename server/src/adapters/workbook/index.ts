@@ -2,13 +2,13 @@ import { WORKBOOK_LIMITS } from '@exam-results/core/constants';
 import type { ExamType } from '@exam-results/core/rules';
 import { refusal, type SheetOutcome } from '@exam-results/core/sheet';
 import { ReaderPool } from './pool';
-import { writeWorkbook } from './write';
+import { writeWorkbook, type WrittenRows } from './write';
 
 export interface Workbooks {
   /** A bad file is an outcome, never an exception. */
   read(file: Uint8Array, type: ExamType): Promise<SheetOutcome>;
   /** One sheet, whose first row is the header. */
-  write(rows: (string | number | null)[][]): Promise<Buffer>;
+  write(rows: WrittenRows): Promise<Buffer>;
   close(): Promise<void>;
 }
 

@@ -5,8 +5,8 @@ import {
   type SheetOutcome,
 } from '@exam-results/core/sheet';
 import { unpack } from './archive';
-import { BadFile } from './bad-file';
-import { otherKindOf } from './file-kind';
+import { BadFile } from './badFile';
+import { otherKindOf } from './fileKind';
 import { sheetsIn } from './sheets';
 
 /** Blocks its thread while it parses, so the server calls it only in a worker. */

@@ -1,7 +1,7 @@
 import { posix } from 'node:path';
 import { textCell, type Sheet } from '@exam-results/core/sheet';
 import type { Parts } from './archive';
-import { BadFile } from './bad-file';
+import { BadFile } from './badFile';
 import { sharedStrings } from './strings';
 import { disguisingStyles } from './styles';
 import { readWorksheet, type Book } from './worksheet';

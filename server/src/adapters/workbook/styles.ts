@@ -1,5 +1,5 @@
 import { isDateFormat, isPercentFormat } from 'numfmt';
-import { BadFile } from './bad-file';
+import { BadFile } from './badFile';
 import { eachElement } from './xml';
 
 /** The ids of the built-in percentage, date and time formats (ECMA-376 part 1, 18.8.30). */

@@ -6,7 +6,7 @@ import {
   type Range,
   type Sheet,
 } from '@exam-results/core/sheet';
-import { BadFile } from './bad-file';
+import { BadFile } from './badFile';
 import { storedText, TextRuns } from './strings';
 import { walk, type Attributes, type Visitor } from './xml';
 

@@ -1,6 +1,6 @@
 import { StringDecoder } from 'node:string_decoder';
 import { decode, Parser } from 'saxen';
-import { BadFile } from './bad-file';
+import { BadFile } from './badFile';
 
 export type Attributes = Record<string, string | undefined>;
 

@@ -36,8 +36,7 @@ function enforce(
 ): void {
   const oldestCounted = events[count - 1];
   if (oldestCounted === undefined) return;
-  const waitMs =
-    Date.parse(oldestCounted) - Date.parse(clock.instant(-windowMs));
+  const waitMs = windowMs - clock.since(oldestCounted);
   if (waitMs <= 0) return;
   const retryAfterMinutes = Math.ceil(waitMs / MINUTE);
   throw new Refusal(
