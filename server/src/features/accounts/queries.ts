@@ -80,7 +80,21 @@ export async function activeAdminCount(db: Queries): Promise<number> {
   return count;
 }
 
-export function toUser(row: UserRow, sectionIds: string[]): User {
+export const SHOWN_COLUMNS = [
+  'id',
+  'role',
+  'full_name',
+  'email',
+  'student_no',
+  'ai_consent_at',
+  'active',
+  'created_at',
+] as const;
+
+export function toUser(
+  row: Pick<UserRow, (typeof SHOWN_COLUMNS)[number]>,
+  sectionIds: string[],
+): User {
   return {
     id: row.id,
     // The account is its own sign-in identity.

@@ -1,9 +1,8 @@
 import type { AccountList, AccountQuery } from '@exam-results/core/contract';
 import { foldLetters, normalStudentNo } from '@exam-results/core/text';
 import { sql, type SqlBool } from 'kysely';
-import { groupBy } from '../../collections';
 import type { Queries } from '../../db/database';
-import { toUser } from './queries';
+import { SHOWN_COLUMNS, toUser } from './queries';
 
 /** What a search looks in. It starts with the name, so it is also the order of the list. */
 export function searchText(
@@ -31,23 +30,21 @@ export async function searchAccounts(
   const { total } = await matching
     .select(({ fn }) => fn.countAll<number>().as('total'))
     .executeTakeFirstOrThrow();
-  const page = matching
+  const users = await matching
+    .select(SHOWN_COLUMNS)
+    .select(
+      sql<string | null>`(
+        select string_agg(sections.id, ' ' order by position)
+        from memberships join sections on sections.key = section_key
+        where user_key = users.key
+      )`.as('sectionIds'),
+    )
     .orderBy('search_text')
     .limit(limit ?? total)
-    .offset(offset ?? 0);
-  const users = await page.selectAll().execute();
-  const memberships = await db
-    .selectFrom('memberships')
-    .innerJoin('sections', 'sections.key', 'memberships.section_key')
-    .select(['memberships.user_key', 'sections.id'])
-    .where('memberships.user_key', 'in', page.select('users.key'))
-    .orderBy('memberships.position')
+    .offset(offset ?? 0)
     .execute();
-  const byUser = groupBy(memberships, row => row.user_key);
   return {
     total,
-    items: users.map(user =>
-      toUser(user, byUser.get(user.key)?.map(({ id }) => id) ?? []),
-    ),
+    items: users.map(user => toUser(user, user.sectionIds?.split(' ') ?? [])),
   };
 }
