@@ -17,11 +17,21 @@ export async function emptyStorage(engine?: 'sqlite') {
   return storage;
 }
 
+/** A running database can remove a file that was listed a moment ago. */
+function bytesOf(file: string) {
+  try {
+    return readFileSync(file, 'latin1');
+  } catch (error) {
+    if (error.code === 'ENOENT') return '';
+    throw error;
+  }
+}
+
 /** Every byte below a folder, one character each. */
 export function bytesIn(folder: string) {
   return readdirSync(folder, { recursive: true, withFileTypes: true })
     .filter(entry => entry.isFile())
-    .map(entry => readFileSync(join(entry.parentPath, entry.name), 'latin1'))
+    .map(entry => bytesOf(join(entry.parentPath, entry.name)))
     .join('\n');
 }
 
