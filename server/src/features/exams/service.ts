@@ -43,7 +43,7 @@ export async function removeExam(
   if (!live) return;
   await setUploadState(db, live.key, 'removed');
   await markChanged(db, exam.key, removal(actor, clock));
-  await recalculate(db, exam.type, [live.key]);
+  await recalculate(db, exam.type, { gone: live.key });
 }
 
 /** Latest first, removed ones too. */

@@ -7,33 +7,44 @@ import {
 } from 'kysely';
 import type { Queries } from '../../db/database';
 
+/**
+ * Lookups by key stand in place of joins here. PostgreSQL's statistics never know a new upload, and
+ * with a join it would scan every result or every upload.
+ */
+const LIVE_EXAM_KEY = sql`(select case when state = 'live' then exam_key end from uploads where key = r.upload_key)`;
+
 /** Reads from the end of the primary key, so that a limit makes its cost independent of history. */
 function latestFirst(studentKey: string, type: ExamType): RawBuilder<unknown> {
   return sql`
-    from results r join uploads u on u.key = r.upload_key
-    where r.student_key = ${sql.ref(studentKey)} and r.exam_type = ${type} and u.state = 'live'
-    order by r.exam_date desc, u.exam_key desc`;
+    from results r
+    where r.student_key = ${sql.ref(studentKey)} and r.exam_type = ${type} and ${LIVE_EXAM_KEY} is not null
+    order by r.exam_date desc, ${LIVE_EXAM_KEY} desc`;
 }
 
-/** Brings up to date the standing of every student in these uploads, whose states have changed. */
+/** Updates the standings of the students in an upload that is live no more, one that now is, or both. */
 export async function recalculate(
   db: Queries,
   type: ExamType,
-  uploadKeys: number[],
+  { gone, live }: { gone?: number; live?: number },
 ): Promise<void> {
-  const uploads = sql.join(uploadKeys);
-  const affected = sql`select distinct student_key from results where upload_key in (${uploads})`;
+  if (gone) {
+    await db
+      .deleteFrom('standings')
+      .where('exam_type', '=', type)
+      .where('last_upload_key', '=', gone)
+      .execute();
+  }
+  const uploads = sql.join([gone, live].filter(Boolean));
   await sql`
-    delete from standings
-    where exam_type = ${type} and student_key in (${affected}) and last_upload_key in (${uploads})`.execute(
-    db,
-  );
-  await sql`
+    with latest as materialized (
+      select student_key, (select r.upload_key ${latestFirst('affected.student_key', type)} limit 1) as upload_key
+      from (select distinct student_key from results where upload_key in (${uploads})) as affected
+    )
     insert into standings (exam_type, student_key, last_upload_key, last_steps)
-    select last.exam_type, last.student_key, last.upload_key, last.steps
-    from (${affected}) as affected, results as last
-    where last.student_key = affected.student_key
-      and last.upload_key = (select r.upload_key ${latestFirst('affected.student_key', type)} limit 1)
+    select ${type}, student_key, upload_key, (
+      select steps from results where upload_key = latest.upload_key and student_key = latest.student_key
+    )
+    from latest where upload_key is not null
     on conflict (exam_type, student_key)
     do update set last_upload_key = excluded.last_upload_key, last_steps = excluded.last_steps`.execute(
     db,
@@ -47,7 +58,7 @@ export function recentMarks(
 ): RawBuilder<string | null> {
   return sql`(
     select string_agg(marks, '' order by exam_date, exam_key)
-    from (select r.marks, r.exam_date, u.exam_key ${latestFirst(studentKey, type)} limit ${sql.lit(RECENT_EXAMS)}) as recent
+    from (select r.marks, r.exam_date, ${LIVE_EXAM_KEY} as exam_key ${latestFirst(studentKey, type)} limit ${sql.lit(RECENT_EXAMS)}) as recent
   )`;
 }
 

@@ -128,11 +128,7 @@ export async function confirmUpload(
     .where('key', '=', upload.key)
     .execute();
   await recordReachedSections(db, upload);
-  await recalculate(
-    db,
-    exam.type,
-    replaced ? [upload.key, replaced.key] : [upload.key],
-  );
+  await recalculate(db, exam.type, { gone: replaced?.key, live: upload.key });
   return {
     examId: exam.id,
     version: exam.version,

@@ -46,9 +46,8 @@ export async function undoUpload(
   const earlier = (await fallbacks(db, upload.exam_key)).get(upload.exam_key);
   if (earlier) await setUploadState(db, earlier.key, 'live');
   await markChanged(db, upload.exam_key, earlier ? {} : removal(actor, clock));
-  await recalculate(
-    db,
-    upload.exam_type,
-    earlier ? [upload.key, earlier.key] : [upload.key],
-  );
+  await recalculate(db, upload.exam_type, {
+    gone: upload.key,
+    live: earlier?.key,
+  });
 }
