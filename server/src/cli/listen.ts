@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { loggable, SetupError } from '../errors';
 import { keepHouse } from '../housekeeping';
 import { WEB_FOLDER } from './bundle';
+import { releaseMemoryWhenIdle } from './idleMemory';
 
 /** How long requests under way get to finish when the server is told to stop. */
 const GRACE_MS = 8000;
@@ -37,6 +38,7 @@ export async function listenUntilStopped(
       });
     const { address, family, port } = app.server.address() as AddressInfo;
     announce(`http://${family === 'IPv6' ? `[${address}]` : address}:${port}`);
+    releaseMemoryWhenIdle();
     await stopped;
     setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
     // A connection kept alive after its last answer would hold the server open until the grace ran out.
