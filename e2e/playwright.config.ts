@@ -1,12 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './harness/chromium';
 
-// Set once, so that the workers, which read this file again, agree with the run that started them.
-process.env.E2E_RUN ??= String(process.pid);
-
 export default defineConfig({
   testDir: 'tests',
-  outputDir: `test-results/${process.env.E2E_RUN}`,
   fullyParallel: true,
   forbidOnly: true,
   timeout: 60_000,

@@ -22,11 +22,20 @@ export function captures(text: string, pattern: RegExp): string[] {
 }
 
 /** Runs one of React Native's own scripts in the app's folder and returns its output. */
-export function runReactNative(script: string, args: string[]): string {
+export function runReactNative(
+  script: string,
+  args: string[],
+  env: NodeJS.ProcessEnv = {},
+): string {
   const { status, stdout } = spawnSync(
     process.execPath,
     [inPackages('react-native', script), ...args],
-    { cwd: APP, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] },
+    {
+      cwd: APP,
+      env: { ...process.env, ...env },
+      encoding: 'utf8',
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
   );
   if (status !== 0) {
     throw new Error(`react-native/${script} failed.\n${stdout}`);

@@ -5,19 +5,25 @@ import { APP, PLATFORMS, runReactNative, type Platform } from '../workspace';
 import { nativeLibraries } from './libraries';
 
 function generatedNames(platform: Platform): string[] {
-  const output = mkdtempSync(path.join(tmpdir(), 'exam-results-codegen-'));
+  const scratch = mkdtempSync(path.join(tmpdir(), 'exam-results-codegen-'));
+  const output = path.join(scratch, 'output');
   try {
-    runReactNative('scripts/generate-codegen-artifacts.js', [
-      ...['--path', APP],
-      ...['--targetPlatform', platform],
-      ...['--outputPath', output],
-      '--forceOutputPath',
-    ]);
+    runReactNative(
+      'scripts/generate-codegen-artifacts.js',
+      [
+        ...['--path', APP],
+        ...['--targetPlatform', platform],
+        ...['--outputPath', output],
+        '--forceOutputPath',
+      ],
+      // Codegen leaves a folder for each library in the temporary folder.
+      { TMPDIR: scratch, TEMP: scratch },
+    );
     return readdirSync(output, { recursive: true, encoding: 'utf8' }).map(
       file => path.parse(file).name,
     );
   } finally {
-    rmSync(output, { recursive: true, force: true });
+    rmSync(scratch, { recursive: true, force: true });
   }
 }
 
