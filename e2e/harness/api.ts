@@ -28,7 +28,7 @@ export class Api {
   static async signIn(server: Server, email: string): Promise<Api> {
     const anyone = new Api(server);
     await anyone.call('POST', '/auth/request-code', { email });
-    const code = server.mailbox.codesFor(email).at(-1);
+    const code = server.relay.lastCode(email);
     const { token } = await anyone.call<SignIn>('POST', '/auth/verify', {
       email,
       code,

@@ -18,7 +18,7 @@ export async function signIn(
   await askForCode(page, email);
   const boxes = page.getByRole('textbox', { name: /Sign-in code|Giriş kodu/ });
   await boxes.waitFor();
-  await boxes.fill(server.mailbox.codesFor(email).at(-1) ?? '');
+  await boxes.fill(server.relay.lastCode(email));
   await expect(boxes).toHaveCount(0);
 }
 

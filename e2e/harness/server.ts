@@ -1,43 +1,19 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
-import { openMailbox, type Mailbox } from './mailbox';
-
-const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-const CLI = resolve(ROOT, process.env.DIST_DIR ?? 'dist', 'cli.mjs');
+import { join } from 'node:path';
+import { runCommand, startCommand } from '../../server/test/support/command';
+import { startRelay, type Relay } from '../../server/test/support/relay';
 
 export const ADMIN = { email: 'admin@example.com', fullName: 'Aylin Demir' };
 
 export interface Server {
   /** Such as http://127.0.0.1:41234. The app is under /app/. */
   url: string;
-  dataDir: string;
-  mailbox: Mailbox;
+  relay: Relay;
   /** Stops the process and keeps its data; `start` brings it back at the same address. */
   stop(): Promise<void>;
   start(): Promise<void>;
   close(): Promise<void>;
-}
-
-/** Resolves to the address that the server prints once it listens. */
-function addressOf(child: ChildProcess): Promise<string> {
-  return new Promise((listening, failed) => {
-    let output = '';
-    const read = (chunk: Buffer) => {
-      output += chunk;
-      const address = /http:\/\/127\.0\.0\.1:\d+/.exec(output);
-      if (address) listening(address[0]);
-    };
-    child.stdout?.on('data', read);
-    child.stderr?.on('data', read);
-    child.once('exit', () =>
-      failed(new Error(`The server exited:\n${output}`)),
-    );
-  });
 }
 
 /** The built server as an operator starts it: an empty data folder, `create-admin`, then `serve`. */
@@ -45,40 +21,33 @@ export async function launchServer(
   settings: Record<string, string> = {},
 ): Promise<Server> {
   const dataDir = await mkdtemp(join(tmpdir(), 'exam-results-e2e-'));
-  const env = {
-    DATA_DIR: dataDir,
-    MAIL_FROM: 'results@example.com',
-    PORT: '0',
-    ...settings,
-  };
-  await promisify(execFile)(
-    process.execPath,
-    [CLI, 'create-admin', ADMIN.email, ADMIN.fullName],
-    { env },
+  const relay = await startRelay();
+  const env = { DATA_DIR: dataDir, SMTP_URL: relay.url, ...settings };
+  const { status, stderr } = runCommand(
+    env,
+    'create-admin',
+    ADMIN.email,
+    ADMIN.fullName,
   );
-  const mailbox = await openMailbox();
-  let child: ChildProcess | undefined;
+  if (status !== 0) throw new Error(`create-admin failed:\n${stderr}`);
+  let running = await startCommand(env);
+  const url = running.address;
 
-  const server: Server = {
-    url: '',
-    dataDir,
-    mailbox,
+  async function stop(): Promise<void> {
+    await running.stop('SIGKILL');
+  }
+
+  return {
+    url,
+    relay,
+    stop,
     async start() {
-      child = spawn(process.execPath, [CLI, 'serve'], {
-        env: { SMTP_URL: mailbox.url, ...env },
-      });
-      server.url = await addressOf(child);
-      env.PORT = new URL(server.url).port;
-    },
-    async stop() {
-      if (child?.kill('SIGKILL')) await once(child, 'exit');
+      running = await startCommand({ ...env, PORT: new URL(url).port });
     },
     async close() {
-      await server.stop();
-      await mailbox.close();
+      await stop();
+      await relay.close();
       await rm(dataDir, { recursive: true, force: true });
     },
   };
-  await server.start();
-  return server;
 }

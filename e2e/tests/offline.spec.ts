@@ -124,6 +124,21 @@ test('losing the network shows the banner, and regaining it refreshes', async ({
   await expect(page.getByText('Offline')).toBeHidden();
 });
 
+test('a proxy’s 503 is offline with a retry, which ends when the server is back', async ({
+  page,
+  server,
+}) => {
+  await page.route(/\/(me\/stats|health)/, route =>
+    route.fulfill({ status: 503, body: '<html>' }),
+  );
+  await signIn(page, server, DENIZ.email);
+  await expect(page.getByText('The server could not be reached')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeEnabled();
+  await page.unrouteAll();
+  await expect(latestNet(page)).toContainText('72 / 120');
+  await expect(page.getByText('Offline')).toBeHidden();
+});
+
 test('with a cache, the graph is drawn while the server has yet to answer', async ({
   page,
   server,

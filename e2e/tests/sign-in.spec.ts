@@ -27,20 +27,31 @@ test('a new code is really sent, and the earlier one is then refused', async ({
   await askForCode(page, ' S1001@Example.com ');
   const resend = page.getByRole('button', { name: 'Send a new code' });
   await expect(resend).toBeDisabled();
+  const first = server.relay.lastCode(EMAIL);
   await page.clock.fastForward('01:00');
   await resend.click();
   await expect(page.getByRole('alert')).toContainText(
     'A new code is on its way',
   );
-  const [first = '', second = ''] = server.mailbox.codesFor(EMAIL);
 
   const boxes = page.getByRole('textbox', { name: 'Sign-in code' });
   await boxes.fill(first);
   await expect(page.getByRole('alert')).toContainText('wrong or has expired');
   await expect(boxes).toHaveValue('');
   await expectAccessible(page);
-  await boxes.fill(second);
+  await boxes.fill(server.relay.lastCode(EMAIL));
   await expect(page.getByRole('tab', { name: 'Progress' })).toBeVisible();
+});
+
+test('a mail relay that is down is told as such, and not as being offline', async ({
+  page,
+  server,
+}) => {
+  await server.relay.close();
+  await askForCode(page, EMAIL);
+  await expect(page.getByRole('alert')).toHaveText(/e-mail could not be sent/);
+  await expect(page.getByRole('textbox')).toHaveValue(EMAIL);
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeEnabled();
 });
 
 test('the chosen language and the session outlast a restart', async ({
