@@ -1,21 +1,15 @@
 import { ERROR_STATUS, WORKBOOK_LIMITS } from '@exam-results/core/constants';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { ApiError } from '../../services/api';
-import { watchForClearing } from '../../services/device/clearings';
 import type { PickedFile } from '../../services/device/types';
 import {
   discardWorkbook,
   pickWorkbook,
 } from '../../services/device/workbookPicker';
 
-export interface Workbook extends PickedFile {
-  /** True once the device has dropped its files, as it does when a student deletes their data. */
-  wasCleared: () => boolean;
-}
-
 /** Null when the user cancels. A file that is too large is refused before it costs an upload. */
 export function usePickWorkbook(): UseMutationResult<
-  Workbook | null,
+  PickedFile | null,
   Error,
   void
 > {
@@ -27,7 +21,7 @@ export function usePickWorkbook(): UseMutationResult<
         await discardWorkbook(file);
         throw new ApiError('file_too_large', ERROR_STATUS.file_too_large);
       }
-      return { ...file, wasCleared: watchForClearing() };
+      return file;
     },
   });
 }

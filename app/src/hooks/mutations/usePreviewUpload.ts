@@ -1,28 +1,30 @@
 import type { ExamFields, Preview } from '@exam-results/core/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ApiError, exchange, jsonOf } from '../../services/api';
+import { exchange, jsonOf } from '../../services/api';
 import { sendWorkbook } from '../../services/device/transfer';
-import type { Workbook } from './usePickWorkbook';
+import type { PickedFile } from '../../services/device/types';
 
-export interface Report {
-  file: Workbook;
+export interface Submission {
+  file: PickedFile;
   fields: ExamFields;
 }
 
-/** The request, and the share of it that has been sent, from 0 to 1. Fails as `discarded` when the file is gone. */
+/** The request, and the share of it that has been sent, from 0 to 1. */
 export function usePreviewUpload(): [
-  UseMutationResult<Preview, Error, Report>,
+  UseMutationResult<Preview, Error, Submission>,
   number,
 ] {
   const [sent, setSent] = useState(0);
   const request = useMutation({
-    async mutationFn({ file, fields }: Report) {
-      if (file.wasCleared()) throw new ApiError('discarded');
+    async mutationFn({ file, fields }: Submission) {
       setSent(0);
       return jsonOf<Preview>(
-        await exchange('/uploads/preview', outgoing =>
-          sendWorkbook({ ...outgoing, file, fields, onProgress: setSent }),
+        await exchange(
+          '/uploads/preview',
+          outgoing =>
+            sendWorkbook({ ...outgoing, file, fields, onProgress: setSent }),
+          { dropIfErased: true },
         ),
       );
     },

@@ -12,6 +12,7 @@ import FormCard from '../../components/Staff/FormCard';
 import SendProgress from '../../components/Staff/SendProgress';
 import { usePreviewUpload } from '../../hooks/mutations/usePreviewUpload';
 import { useFormats } from '../../hooks/useFormats';
+import { errorText } from '../../i18n/errorText';
 import type { UploadRoutes } from '../../navigation/staffRoutes';
 import { useOffline } from '../../store';
 import { readTypedDay } from '../../utils/typedDay';
@@ -20,7 +21,7 @@ import {
   showRefusal,
   type FieldsByCode,
 } from '../staff/refusedFields';
-import { canRetry, previewFailureText } from './failures';
+import { canRetry } from './failures';
 import FileChooser from './FileChooser';
 import StepBar from './StepBar';
 import TypeChoice from './TypeChoice';
@@ -50,6 +51,8 @@ export default function DetailsScreen({ navigation }: Props): ReactElement {
         {
           onSuccess(preview) {
             setPreviewed({ preview, file, fields });
+            // Leaves the draft with the only copy, which a deletion clears.
+            reset();
             navigation.navigate('UploadPreview');
           },
           onError: refusal => showRefusal(t, form, refusal, REFUSED),
@@ -88,7 +91,7 @@ export default function DetailsScreen({ navigation }: Props): ReactElement {
         />
       </FormCard>
       {error && !refusedField(error, REFUSED) && (
-        <Notice tone="bad" text={previewFailureText(t, error)} />
+        <Notice tone="bad" text={errorText(t, error)} />
       )}
       <OfflineReason text={t('upload.offline')} />
       <Button

@@ -14,13 +14,10 @@ import Replacement from '../../components/Staff/Replacement';
 import SendProgress from '../../components/Staff/SendProgress';
 import { usePreviewUpload } from '../../hooks/mutations/usePreviewUpload';
 import { useConfirmUpload } from '../../hooks/mutations/useStaffWrites';
+import { errorText } from '../../i18n/errorText';
 import type { UploadRoutes } from '../../navigation/staffRoutes';
 import { showToast, useOffline } from '../../store';
-import {
-  confirmFailureText,
-  needsFreshPreview,
-  previewFailureText,
-} from './failures';
+import { confirmFailureText, needsFreshPreview } from './failures';
 import { useDraft, type Previewed } from './useDraft';
 
 /** One preview, and the way on from it: confirming, or a fresh preview of the same file. */
@@ -73,7 +70,7 @@ export default function PreviewReview({
   }
 
   function action(): ReactElement {
-    if (matchedCount === 0 || (renewal.isError && file.wasCleared()))
+    if (matchedCount === 0)
       return <Button label={t('upload.preview.change')} onPress={goBack} />;
     if (needsFreshPreview(confirmation.error))
       return (
@@ -99,7 +96,7 @@ export default function PreviewReview({
   }
 
   const failure = renewal.error
-    ? previewFailureText(t, renewal.error)
+    ? errorText(t, renewal.error)
     : confirmation.error && confirmFailureText(t, confirmation.error);
   return (
     <>

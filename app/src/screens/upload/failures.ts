@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { errorText } from '../../i18n/errorText';
 import { failedWith, type FailureCode } from '../../services/api';
 
-const PASSING: FailureCode[] = ['server_error', 'unreachable'];
+const PASSING: FailureCode[] = ['server_error', 'unreachable', 'discarded'];
 const STALE: FailureCode[] = [
   'preview_outdated',
   'preview_expired',
@@ -18,12 +18,6 @@ export function canRetry(error: unknown): boolean {
 /** A refusal of a confirmation that the preview allowed, which only a fresh preview can explain. */
 export function needsFreshPreview(error: unknown): boolean {
   return STALE.some(code => failedWith(error, code));
-}
-
-export function previewFailureText(t: TFunction, error: unknown): string {
-  return failedWith(error, 'discarded')
-    ? t('upload.file.gone')
-    : errorText(t, error);
 }
 
 export function confirmFailureText(t: TFunction, error: unknown): string {

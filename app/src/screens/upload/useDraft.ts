@@ -4,26 +4,26 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Workbook } from '../../hooks/mutations/usePickWorkbook';
+import type { Submission } from '../../hooks/mutations/usePreviewUpload';
 import { useMe } from '../../hooks/useMe';
+import type { PickedFile } from '../../services/device/types';
 import { discardWorkbook } from '../../services/device/workbookPicker';
-import { useExamType } from '../../store';
+import { useExamType, useSession } from '../../store';
 import { typedDay } from '../../utils/typedDay';
 import { examSchema } from './examForm';
 
 /** A preview, with what it was made from. */
-export interface Previewed {
+export interface Previewed extends Submission {
   preview: Preview;
-  file: Workbook;
-  fields: ExamFields;
 }
 
 /** What the steps of one upload share. It lives in memory only, and outlasts going back a step. */
 export interface Draft {
   form: UseFormReturn<ExamFields>;
-  file: Workbook | null;
-  previewed: Previewed | null;
-  chooseFile: (file: Workbook) => void;
+  file: PickedFile | null;
+  /** `cleared` once someone has deleted their data, since the preview may name them. */
+  previewed: Previewed | 'cleared' | null;
+  chooseFile: (file: PickedFile) => void;
   setPreviewed: (previewed: Previewed) => void;
   /** Lets go of the file and the preview. */
   finish: () => void;
@@ -39,8 +39,8 @@ export function useNewDraft(): Draft {
     defaultValues: { name: '', type, date: '' },
     resolver: yupResolver(examSchema(t, today)),
   });
-  const [file, setFile] = useState<Workbook | null>(null);
-  const [previewed, setPreviewed] = useState<Previewed | null>(null);
+  const [file, setFile] = useState<PickedFile | null>(null);
+  const [previewed, setPreviewed] = useState<Draft['previewed']>(null);
 
   // The app's copy goes when another is picked, and however the upload ends.
   useEffect(
@@ -48,6 +48,15 @@ export function useNewDraft(): Draft {
       if (file) void discardWorkbook(file);
     },
     [file],
+  );
+
+  useEffect(
+    () =>
+      useSession.subscribe(({ erasureMark }, before) => {
+        if (erasureMark !== before.erasureMark)
+          setPreviewed(shown => shown && 'cleared');
+      }),
+    [],
   );
 
   return {

@@ -1,11 +1,13 @@
-let clearings = 0;
+import type { FileKind } from './types';
 
-export function noteClearing(): void {
-  clearings += 1;
+const clearings: Record<FileKind, number> = { made: 0, picked: 0 };
+
+export function noteClearing(kind: FileKind): void {
+  clearings[kind] += 1;
 }
 
-/** For work that makes a file: the returned function says whether `clearFiles` has run since. */
-export function watchForClearing(): () => boolean {
-  const atStart = clearings;
-  return () => clearings !== atStart;
+/** For work that ends in a file: the returned function says whether its kind was cleared since. */
+export function watchForClearing(kind: FileKind): () => boolean {
+  const atStart = clearings[kind];
+  return () => clearings[kind] !== atStart;
 }

@@ -36,7 +36,7 @@ function openAsPdf(
   { html, fileName }: HtmlDocument,
   open: (path: string) => Promise<unknown>,
 ): Promise<void> {
-  const wasCleared = watchForClearing();
+  const wasCleared = watchForClearing('made');
   return handOver({
     fileName: `${pdfTitle(fileName)}.pdf`,
     wasCleared,

@@ -1,25 +1,27 @@
-/** A page writes no files of its own: what it holds is in memory, under object URLs. */
-const blobs = new Map<string, Blob>();
+import type { FileKind } from './types';
 
-export function hold(blob: Blob): string {
+/** A page writes no files of its own: what it holds is in memory, under object URLs. */
+const files = new Map<string, { blob: Blob; kind: FileKind }>();
+
+export function hold(blob: Blob, kind: FileKind): string {
   const url = URL.createObjectURL(blob);
-  blobs.set(url, blob);
+  files.set(url, { blob, kind });
   return url;
 }
 
 export function held(url: string): Blob {
-  const blob = blobs.get(url);
-  if (!blob) {
+  const file = files.get(url);
+  if (!file) {
     throw new Error('The file was discarded.');
   }
-  return blob;
+  return file.blob;
 }
 
 export function release(url: string): void {
   URL.revokeObjectURL(url);
-  blobs.delete(url);
+  files.delete(url);
 }
 
-export function releaseAll(): void {
-  [...blobs.keys()].forEach(release);
+export function releaseAll(kind: FileKind): void {
+  for (const [url, file] of files) if (file.kind === kind) release(url);
 }

@@ -92,7 +92,7 @@ export async function saveDownload({
   fileName,
   signal,
 }: FileDownload): Promise<RawReply> {
-  const wasCleared = watchForClearing();
+  const wasCleared = watchForClearing('made');
   const response = await exchange(
     () =>
       BlobUtil.config({ timeout: TRANSFER_TIMEOUT_MS }).fetch(

@@ -71,14 +71,14 @@ export async function sendWorkbook(upload: WorkbookUpload): Promise<RawReply> {
 }
 
 export async function saveDownload(download: FileDownload): Promise<RawReply> {
-  const wasCleared = watchForClearing();
+  const wasCleared = watchForClearing('made');
   const reply = await exchange(download);
   if (reply.status !== 200) {
     return { ...reply, body: await reply.body.text() };
   }
   if (!wasCleared()) {
     const link = document.createElement('a');
-    link.href = hold(reply.body);
+    link.href = hold(reply.body, 'made');
     link.download = safeFileName(download.fileName);
     link.click();
   }

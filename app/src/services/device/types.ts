@@ -6,6 +6,9 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
 }
 
+/** What the app made for the user (PDFs and downloads), or its copy of a workbook that they picked. */
+export type FileKind = 'made' | 'picked';
+
 export interface PickedFile {
   name: string;
   size: number | null;

@@ -28,9 +28,9 @@ async function choose(): Promise<DocumentPickerResponse | null> {
   }
 }
 
-/** Null when the user cancels, or when the files were cleared while the picker was open. */
+/** Null when the user cancels, or when the session ended while the picker was open. */
 export async function pickWorkbook(): Promise<PickedFile | null> {
-  const wasCleared = watchForClearing();
+  const wasCleared = watchForClearing('picked');
   const chosen = await choose();
   if (!chosen) {
     return null;

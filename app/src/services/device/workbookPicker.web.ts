@@ -23,7 +23,7 @@ function choose(): Promise<File | null> {
 }
 
 export async function pickWorkbook(): Promise<PickedFile | null> {
-  const wasCleared = watchForClearing();
+  const wasCleared = watchForClearing('picked');
   const chosen = await choose();
   if (!chosen) {
     return null;
@@ -37,7 +37,7 @@ export async function pickWorkbook(): Promise<PickedFile | null> {
   return {
     name: safeFileName(chosen.name),
     size: chosen.size,
-    source: hold(new Blob([bytes], { type: XLSX_TYPE })),
+    source: hold(new Blob([bytes], { type: XLSX_TYPE }), 'picked'),
   };
 }
 

@@ -15,9 +15,10 @@ export const CACHE_DAYS = 30;
 const CACHE_MS = CACHE_DAYS * 24 * 60 * 60 * 1000;
 
 /**
- * - `everything`: the cache, the files and the token. For signing out, a deleted account and a 401.
- * - `data`: the files and every cached answer but the account itself. For deleted results or reports.
- * - `expired`: the answers not refreshed for 30 days and, if there are any, the files.
+ * - `everything`: the cache, all files and the token. For signing out, a deleted account and a 401.
+ * - `data`: the files that the app made and every cached answer but the account itself. For deleted
+ *   results or reports. A workbook being uploaded stays: it is the teacher's, and not the server's.
+ * - `expired`: the answers not refreshed for 30 days and, if there are any, the files that the app made.
  */
 type Scope = 'everything' | 'data' | 'expired';
 
@@ -70,8 +71,14 @@ export async function clearDevice(
   )
     return;
   // The token goes first: a launch without one finishes whatever a crash cut short.
-  const removals = scope === 'everything' ? [inTurn(forgetToken)] : [];
-  removals.push(removeSavedCache(), inTurn(clearFiles));
+  const removals =
+    scope === 'everything'
+      ? [inTurn(forgetToken), inTurn(() => clearFiles('picked'))]
+      : [];
+  removals.push(
+    removeSavedCache(),
+    inTurn(() => clearFiles('made')),
+  );
   if (scope === 'everything') endSession(farewell);
   else dropAnswers(DOOMED[scope]);
   // One store failing must not spare the others.

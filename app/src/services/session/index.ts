@@ -1,5 +1,6 @@
 import type { SignIn } from '@exam-results/core/contract';
 import { useSession } from '../../store';
+import { clearFiles } from '../device/files';
 import { readToken, saveToken } from '../device/tokenVault';
 import { ME_KEY, queryClient } from '../queryClient';
 import { clearDevice } from './clearDevice';
@@ -13,6 +14,8 @@ export async function resumeSession(): Promise<void> {
   if (token === null) {
     await clearDevice('everything');
   } else {
+    // A workbook is still here if the app was closed in the middle of an upload.
+    await clearFiles('picked').catch(() => undefined);
     const restored = await restoreSavedCache().catch(() => false);
     useSession.setState({ token });
     startSavingCache(token);

@@ -132,7 +132,7 @@ describe.each(['android', 'ios'] as const)('PDFs on %s', os => {
     await printDocument(PAGE);
     expect(allFiles()).toHaveLength(2);
 
-    await clearFiles();
+    await clearFiles('made');
     expect(allFiles()).toEqual([]);
   });
 
@@ -140,7 +140,7 @@ describe.each(['android', 'ios'] as const)('PDFs on %s', os => {
     const finish = holdRenderer();
     const both = Promise.all([sharePdf(PAGE), printDocument(PAGE)]);
     await settle();
-    await clearFiles();
+    await clearFiles('made');
     finish();
     await both;
 
@@ -163,7 +163,7 @@ describe.each(['android', 'ios'] as const)('PDFs on %s', os => {
       }
       const sheets = sharedPaths().length;
       sheetsAtClearing.add(sheets);
-      await Promise.all([clearFiles(), sharing]);
+      await Promise.all([clearFiles('made'), sharing]);
 
       expect(Share.open).toHaveBeenCalledTimes(sheets);
       expect(allFiles()).toEqual([]);

@@ -13,6 +13,7 @@ jest.mock(
   () => jest.requireActual('./fakePhone').blobUtil,
 );
 
+/** Two that the app made, then two from a picked workbook. */
 const LEFTOVERS = {
   android: [
     `${CACHE}/outbox/1-1/Plan.pdf`,
@@ -31,13 +32,16 @@ const LEFTOVERS = {
 afterEach(() => jest.restoreAllMocks());
 
 test.each(['android', 'ios'] as const)(
-  "on %s, an earlier run's files go and the system's stay",
+  "on %s, an earlier run's files go kind by kind and the system's stay",
   async os => {
     resetPhone(os);
     const systemFile = `${CACHE}/WebView/index`;
     [...LEFTOVERS[os], systemFile].forEach(path => putFile(path));
 
-    await Promise.all([clearFiles(), clearFiles()]);
+    await Promise.all([clearFiles('made'), clearFiles('made')]);
+    expect(allFiles()).toEqual([...LEFTOVERS[os].slice(2), systemFile]);
+
+    await clearFiles('picked');
     expect(allFiles()).toEqual([systemFile]);
   },
 );
@@ -47,6 +51,6 @@ test('a file that cannot be removed is reported, and the others still go', async
   LEFTOVERS.android.forEach(path => putFile(path));
   jest.spyOn(blobUtil.fs, 'unlink').mockRejectedValueOnce(new Error('locked'));
 
-  await expect(clearFiles()).rejects.toThrow('locked');
-  expect(allFiles()).toHaveLength(1);
+  await expect(clearFiles('made')).rejects.toThrow('locked');
+  expect(allFiles()).toHaveLength(LEFTOVERS.android.length - 1);
 });

@@ -155,7 +155,7 @@ describe('saveDownload', () => {
 
   test('drops an answer that arrives after a clearing', async () => {
     const saving = saveDownload(DOWNLOAD);
-    await clearFiles();
+    await clearFiles('made');
     answer(200, 'UEsD', 'base64');
     await saving;
 

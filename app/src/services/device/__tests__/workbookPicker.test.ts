@@ -111,9 +111,18 @@ test('a pick that ends after a clearing leaves nothing', async () => {
   jest.mocked(keepLocalCopy).mockImplementation(() => opened.then(copy));
   const picking = pickWorkbook();
   await settle();
-  await clearFiles();
+  await clearFiles('picked');
   open();
 
   expect(await picking).toBeNull();
   expect(allFiles()).toEqual([]);
+});
+
+test('clearing what the app made spares a pick, during it and after it', async () => {
+  const picking = pickWorkbook();
+  await clearFiles('made');
+  expect(await picking).toMatchObject({ source: COPY });
+
+  await clearFiles('made');
+  expect(allFiles()).toEqual([COPY]);
 });
