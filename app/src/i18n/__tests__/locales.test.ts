@@ -38,6 +38,14 @@ describe.each(['en', 'tr'])('in %s', language => {
     expect(texts.filter(text => /{{|errors\./.test(text))).toEqual([]);
   });
 
+  test('columns without a header are named by their cells', () => {
+    const error = new ApiError('unknown_headers', 422, {
+      names: ['[N1]', '[AB3]'],
+      expected: ['Fen_D'],
+    });
+    expect(errorText(t, error)).toMatch(/: N1, AB3\. .*Fen_D/);
+  });
+
   test('unknown headers are named beside the expected ones, as they were typed', () => {
     const error = new ApiError('unknown_headers', 422, {
       names: ['{{expected}}', '<b>'],
