@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { BROWSER_TEXT_SCALE } from './browserTextScale';
 import { dark, light, type Palette } from './palettes';
 
@@ -6,8 +7,19 @@ export * from './metrics';
 export { TONES, type ColorName, type Palette, type Tone } from './palettes';
 export * from './typography';
 
+/**
+ * Not `useColorScheme`: in a browser it reads the media query at every render, and Chromium sends
+ * no event for a change that has already been read.
+ */
+const useAppearance = create<{ isDark: boolean }>(set => {
+  Appearance.addChangeListener(({ colorScheme }) =>
+    set({ isDark: colorScheme === 'dark' }),
+  );
+  return { isDark: Appearance.getColorScheme() === 'dark' };
+});
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useAppearance(state => state.isDark);
 }
 
 /** The palette that the system's appearance asks for. */
