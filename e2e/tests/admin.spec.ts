@@ -197,3 +197,28 @@ test.describe('with two exams', () => {
     }
   });
 });
+
+test('scrolling reaches the accounts past the first 100, and an edit there shows', async ({
+  admin,
+  page,
+  server,
+}) => {
+  for (let number = 1001; number <= 1105; number++)
+    await admin.addStudent(String(number), `Student ${number}`);
+  await signIn(page, server, ADMIN.email);
+  await openTab(page, 'Accounts');
+  await expect(
+    page.getByText('106 accounts').filter({ visible: true }),
+  ).toBeVisible();
+  const rows = page.getByTestId('account-row');
+  await expect(async () => {
+    await rows.last().scrollIntoViewIfNeeded();
+    expect(await rows.last().textContent()).toContain('Student 1105');
+  }).toPass({ intervals: [50] });
+  await expect(button(page, 'Show more')).toHaveCount(0);
+
+  await rows.last().click();
+  await field(page, 'Full name').fill('Student 1105 Er');
+  await button(page, 'Save').click();
+  await expect(rows.filter({ hasText: 'Student 1105 Er' })).toBeInViewport();
+});

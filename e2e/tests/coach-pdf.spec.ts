@@ -54,7 +54,7 @@ test('check 9: the page that "Share PDF" prints is an A4 PDF of the assessment a
   ]);
   const { text } = await extractText(pdf, { mergePages: true });
   for (const expected of [
-    'TYT değerlendirmesi',
+    'TYT koç raporu',
     NAME,
     'Yapay zekâ yazdı',
     'Güncel değil',

@@ -12,15 +12,18 @@ interface Props<T extends string> {
   onChange: (value: T) => void;
   /** Outlined, and gold when chosen: for a setting or a form, where black would read as the action. */
   outlined?: boolean;
+  /** For any number of options: each is as wide as its label, so a last line is not stretched. */
+  chips?: boolean;
 }
 
-/** One choice among a few. The segments share the width, and wrap when there are many. */
+/** One choice among a few. The segments share the width, and wrap when they do not fit. */
 export default function Segments<T extends string>({
   label,
   options,
   value,
   onChange,
   outlined = false,
+  chips = false,
 }: Props<T>): ReactElement {
   const colors = useColors();
   const fill = outlined ? colors.accent : colors.action;
@@ -37,6 +40,7 @@ export default function Segments<T extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              chips && styles.chip,
               options.length === 1 && styles.alone,
               outlined && [
                 styles.outlined,
@@ -65,10 +69,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.xs,
     paddingVertical: space.xs,
     borderRadius: radius.segment,
   },
+  chip: { flexGrow: 0, paddingHorizontal: space.sm },
   // At full width, a lone segment would pass for the screen's main button.
   alone: { flexGrow: 0, paddingHorizontal: space.xxl },
   outlined: { borderRadius: radius.control, borderWidth: 1 },

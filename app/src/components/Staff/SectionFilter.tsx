@@ -24,6 +24,7 @@ export default function SectionFilter({
   return (
     <Segments
       outlined
+      chips
       label={t('teacher.section')}
       options={[
         { value: '', label: t('teacher.allSections') },
