@@ -7,7 +7,7 @@ interface Manifest {
   codegenConfig?: { name: string };
 }
 
-export interface NativeLibrary {
+interface NativeLibrary {
   name: string;
   folder: string;
   /** The name of its generated code, for a library that has any. */

@@ -136,4 +136,4 @@ test('a student signs in, reads each screen and deletes the account', async () =
     null,
     null,
   ]);
-}, 120_000);
+});

@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { FootClearance } from '../components/Page/useScrollProps';
 import TabBar, { TAB_BAR_CLEARANCE } from '../components/TabBar';
 
-export interface RoleTab {
+interface RoleTab {
   name: string;
   label: string;
   icon: LucideIcon;

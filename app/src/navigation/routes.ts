@@ -6,7 +6,7 @@ export type SharedRoutes = {
   Account: undefined;
   Privacy: undefined;
   /** A student's Progress as staff see it, starting on `examType`. */
-  StudentProgress: { studentId: string; examType?: ExamType };
+  StudentProgress: { studentId: string; examType: ExamType };
   /** Without `studentId`, the signed-in student's own. */
   ExamDetail: { examId: string; examType: ExamType; studentId?: string };
 };

@@ -1,7 +1,7 @@
 import type { ExamType } from '@exam-results/core/constants';
 import { create } from 'zustand';
 
-export const useExamTypeChoice = create<{ chosen: ExamType | null }>(() => ({
+const useExamTypeChoice = create<{ chosen: ExamType | null }>(() => ({
   chosen: null,
 }));
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 export interface ToastMessage {
   text: string;
-  kind: 'done' | 'failed' | 'neutral';
+  kind: 'done' | 'neutral';
 }
 
 export const useToast = create<{ message: ToastMessage | null }>(() => ({

@@ -1,12 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
   radius,
   space,
@@ -18,7 +12,7 @@ import AppText from '../AppText';
 import Touchable from '../Touchable';
 
 /** `danger` confirms in a dialog; `dangerSoft` is a destructive action on a page. */
-export type ButtonKind =
+type ButtonKind =
   'main' | 'accent' | 'quiet' | 'danger' | 'dangerSoft' | 'link';
 
 interface Props {
@@ -29,9 +23,6 @@ interface Props {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
-  /** For screen readers, when the label alone does not say what it acts on. */
-  accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 interface Look {
@@ -55,8 +46,6 @@ export default function Button({
   icon: Icon,
   busy = false,
   disabled = false,
-  accessibilityLabel = label,
-  style,
 }: Props): ReactElement {
   const colors = useColors();
   const look = LOOKS[kind];
@@ -68,7 +57,7 @@ export default function Button({
     <Touchable
       onPress={onPress}
       disabled={disabled || busy}
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={busy}
       style={[
         styles.button,
@@ -76,7 +65,6 @@ export default function Button({
         kind === 'quiet' && [styles.outlined, { borderColor: colors.outline }],
         fill && { backgroundColor: colors[fill] },
         disabled && !busy && styles.disabled,
-        style,
       ]}
     >
       {(busy || Icon) && (

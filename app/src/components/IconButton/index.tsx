@@ -9,24 +9,17 @@ interface Props {
   /** For screen readers. */
   label: string;
   onPress: () => void;
-  disabled?: boolean;
 }
 
 export default function IconButton({
   icon: Icon,
   label,
   onPress,
-  disabled,
 }: Props): ReactElement {
   const colors = useColors();
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      disabled={disabled}
-      style={styles.square}
-    >
-      <Icon size={26} color={disabled ? colors.outline : colors.text} />
+    <Touchable aria-label={label} onPress={onPress} style={styles.square}>
+      <Icon size={26} color={colors.text} />
     </Touchable>
   );
 }

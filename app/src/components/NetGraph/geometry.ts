@@ -1,6 +1,6 @@
 /** Where the graph's marks go. Pure, and in points. */
 
-export interface Plotted {
+interface Plotted {
   /** A calendar day. */
   date: string;
   net: number;
@@ -17,7 +17,7 @@ export interface Frame {
   dateLabelWidth: number;
 }
 
-export interface Point<T> {
+interface Point<T> {
   exam: T;
   x: number;
   y: number;

@@ -12,7 +12,7 @@ interface Props {
   label: string;
   /** A second line: a value, or why the row is disabled. */
   hint?: string;
-  onPress?: () => void;
+  onPress: () => void;
   /** Makes the row a switch. */
   checked?: boolean;
   destructive?: boolean;
@@ -33,9 +33,14 @@ export default function SettingsRow({
   const tone = destructive ? 'bad' : 'text';
   const color = disabled ? 'second' : tone;
   const isSwitch = checked !== undefined;
-  const style = [styles.row, { borderColor: colors.rule }];
-  const content = (
-    <>
+  return (
+    <Touchable
+      role={isSwitch ? 'switch' : 'button'}
+      aria-checked={checked}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.row, { borderColor: colors.rule }]}
+    >
       {!cramped && <Icon size={20} color={colors[color]} />}
       <View style={styles.texts}>
         <AppText variant="reading" color={color}>
@@ -48,26 +53,9 @@ export default function SettingsRow({
           <Toggle on={checked} />
         </View>
       )}
-      {onPress && !isSwitch && !disabled && (
+      {!isSwitch && !disabled && (
         <ChevronRight size={18} color={colors.second} />
       )}
-    </>
-  );
-  if (!onPress)
-    return (
-      <View accessible style={style}>
-        {content}
-      </View>
-    );
-  return (
-    <Touchable
-      role={isSwitch ? 'switch' : 'button'}
-      aria-checked={checked}
-      onPress={onPress}
-      disabled={disabled}
-      style={style}
-    >
-      {content}
     </Touchable>
   );
 }

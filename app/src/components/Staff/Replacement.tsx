@@ -5,7 +5,7 @@ import { useFormats } from '../../hooks/useFormats';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
-import ChoiceRow from '../ChoiceRow';
+import Checkbox from '../Checkbox';
 import Notice from '../Notice';
 
 interface Props {
@@ -41,8 +41,7 @@ export default function Replacement({
             label={t('upload.replaces.rename')}
             onPress={onRename}
           />
-          <ChoiceRow
-            kind="checkbox"
+          <Checkbox
             label={t('upload.replaces.accept', { count })}
             checked={lossAccepted}
             onPress={() => onAcceptLoss(!lossAccepted)}

@@ -2,7 +2,7 @@ import type { Section } from '@exam-results/core/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, useTextScale } from '../../theme';
-import ChoiceRow from '../ChoiceRow';
+import Checkbox from '../Checkbox';
 
 interface Props {
   label: string;
@@ -27,8 +27,7 @@ export default function SectionChoices({
         const checked = value.includes(id);
         return (
           <View key={id} style={[styles.cell, { minWidth }]}>
-            <ChoiceRow
-              kind="checkbox"
+            <Checkbox
               label={name}
               checked={checked}
               onPress={() =>

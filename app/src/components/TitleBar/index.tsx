@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE, space } from '../../theme';
@@ -10,15 +10,12 @@ interface Props {
   title: string;
   subtitle?: string;
   onBack?: () => void;
-  /** An IconButton at the far end. */
-  action?: ReactNode;
 }
 
 export default function TitleBar({
   title,
   subtitle,
   onBack,
-  action,
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
@@ -47,7 +44,7 @@ export default function TitleBar({
           </AppText>
         ) : null}
       </View>
-      <View style={styles.slot}>{action}</View>
+      <View style={styles.slot} />
     </View>
   );
 }

@@ -16,7 +16,6 @@ const LOOKS: Record<
   { fill: ColorName; color: ColorName }
 > = {
   done: { fill: 'goodFill', color: 'onFill' },
-  failed: { fill: 'badFill', color: 'onFill' },
   neutral: { fill: 'action', color: 'onAction' },
 };
 

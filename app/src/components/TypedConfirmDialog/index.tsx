@@ -1,14 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useOffline } from '../../store';
 import { phraseRule } from '../../utils/fieldRules';
-import AppText from '../AppText';
 import Dialog, { type DialogProps } from '../Dialog';
 import FormField from '../FormField';
-import Notice from '../Notice';
+import OfflineReason from '../OfflineReason';
 
 interface Props extends Omit<
   DialogProps,
@@ -31,7 +29,6 @@ export default function TypedConfirmDialog({
   children,
   ...dialog
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const offline = useOffline();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { typed: '' },
@@ -60,11 +57,7 @@ export default function TypedConfirmDialog({
       confirmDisabled={blocked}
       onConfirm={submit}
     >
-      {typeof children === 'string' ? (
-        <AppText color="second">{children}</AppText>
-      ) : (
-        children
-      )}
+      {children}
       <FormField
         control={control}
         name="typed"
@@ -78,7 +71,7 @@ export default function TypedConfirmDialog({
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      {offline && <Notice tone="caution" text={t('common.needsConnection')} />}
+      <OfflineReason />
     </Dialog>
   );
 }

@@ -9,7 +9,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
 
-export type Write<Answer, Input> = UseMutationResult<Answer, Error, Input>;
+type Write<Answer, Input> = UseMutationResult<Answer, Error, Input>;
 
 /** Any of these writes can change any list, so each ends only once the open lists show it. */
 function useWrite<Answer, Input>(

@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 
 export type Deletion = 'deleteResults' | 'deleteAccount';
 
-export interface Consequences {
+interface Consequences {
   goes: string[];
   stays: string[];
 }

@@ -22,7 +22,7 @@ export default function StudentProgressScreen({
   route,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { studentId, examType = null } = route.params;
+  const { studentId, examType } = route.params;
   const student = useStudent(studentId);
   const [chosen, setChosen] = useState(examType);
   const type = availableType(student.data?.examTypes ?? [], chosen);

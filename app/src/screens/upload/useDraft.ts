@@ -18,7 +18,7 @@ export interface Previewed extends Submission {
 }
 
 /** What the steps of one upload share. It lives in memory only, and outlasts going back a step. */
-export interface Draft {
+interface Draft {
   form: UseFormReturn<ExamFields>;
   file: PickedFile | null;
   /** `cleared` once someone has deleted their data, since the preview may name them. */

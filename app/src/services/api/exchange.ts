@@ -6,7 +6,7 @@ import { clearDevice, sessionSignal } from '../session/clearDevice';
 import { ApiError } from './ApiError';
 import { failureOf, parseJson } from './readReply';
 
-export interface Outgoing {
+interface Outgoing {
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;

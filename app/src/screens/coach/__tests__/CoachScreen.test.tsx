@@ -23,8 +23,6 @@ jest.mock('axios', () => ({ request: jest.fn() }));
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 jest.mock('react-native-print', () => ({ print: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
-// The first render compiles React Native's components.
-jest.setTimeout(120_000);
 
 const REPORT = {
   id: 'r1',

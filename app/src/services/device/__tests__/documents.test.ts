@@ -19,10 +19,6 @@ import {
   settle,
 } from './fakePhone';
 
-jest.mock(
-  'react-native-blob-util',
-  () => jest.requireActual('./fakePhone').blobUtil,
-);
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 jest.mock('react-native-print', () => ({ print: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));

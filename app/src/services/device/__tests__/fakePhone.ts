@@ -1,6 +1,6 @@
 /**
  * Stands in for react-native-blob-util, with the failures that its Java and Objective-C have.
- * Tests install it with `jest.mock('react-native-blob-util', () => ...fakePhone.blobUtil)`.
+ * jest.setup.js installs it.
  */
 import { Platform } from 'react-native';
 

@@ -8,11 +8,6 @@ import {
   resetPhone,
 } from './fakePhone';
 
-jest.mock(
-  'react-native-blob-util',
-  () => jest.requireActual('./fakePhone').blobUtil,
-);
-
 /** Two that the app made, then two from a picked workbook. */
 const LEFTOVERS = {
   android: [

@@ -4,10 +4,6 @@ import { saveDownload, sendWorkbook } from '../transfer';
 import { TRANSFER_TIMEOUT_MS, XLSX_TYPE } from '../transferSettings';
 import { allFiles, blobUtil, contentOf, resetPhone } from './fakePhone';
 
-jest.mock(
-  'react-native-blob-util',
-  () => jest.requireActual('./fakePhone').blobUtil,
-);
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const CALL = {

@@ -16,10 +16,6 @@ import {
   settle,
 } from './fakePhone';
 
-jest.mock(
-  'react-native-blob-util',
-  () => jest.requireActual('./fakePhone').blobUtil,
-);
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
