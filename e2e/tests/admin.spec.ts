@@ -28,6 +28,8 @@ test('an empty server goes through sections, accounts and an upload to a student
   await signIn(page, server, ADMIN.email);
   await button(page, /Create the sections/).click();
   await field(page, 'Section name').fill('12-A');
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Grade')).toBeFocused();
   await field(page, 'Grade').fill('12');
   await expectAccessible(page);
   await button(page, 'Save').click();

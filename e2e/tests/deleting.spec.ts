@@ -12,6 +12,7 @@ import {
   test,
   type Server,
 } from '../harness';
+import { TEACHER } from '../harness/staff';
 import {
   DENIZ,
   addDeniz,
@@ -22,7 +23,6 @@ import {
   storedText,
 } from '../harness/student';
 
-const TEACHER = { email: 'teacher@example.com', fullName: 'Kemal Aksoy' };
 const EMPTY = { name: 'No results yet' };
 const NOTHING_STORED = '[{},{},"",[],[]]';
 

@@ -3,12 +3,10 @@ import {
   Platform,
   StyleSheet,
   TextInput,
-  View,
   type TextInputProps,
 } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, typography, useColors } from '../../theme';
-import AppText from '../AppText';
+import Labelled from '../Labelled';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -30,12 +28,8 @@ export default function Field({
   const colors = useColors();
   const noteId = useId();
   const note = error || hint;
-  useAnnouncement(error);
   return (
-    <View style={styles.field}>
-      <AppText variant="label" aria-hidden>
-        {label}
-      </AppText>
+    <Labelled label={label} hint={hint} error={error} noteId={noteId}>
       <TextInput
         aria-label={label}
         accessibilityHint={note}
@@ -56,21 +50,11 @@ export default function Field({
           style,
         ]}
       />
-      {note ? (
-        <AppText
-          id={noteId}
-          role={error ? 'alert' : undefined}
-          color={error ? 'bad' : 'second'}
-        >
-          {note}
-        </AppText>
-      ) : null}
-    </View>
+    </Labelled>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.sm },
   input: {
     fontFamily,
     fontSize,

@@ -13,6 +13,8 @@ interface Props<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Makes the return key move on, with the keyboard left open. */
+  onNext?: () => void;
 }
 
 /** A Field bound to a text value of react-hook-form. The schema's messages are shown as they are. */
@@ -20,6 +22,7 @@ export default function FormField<Values extends FieldValues, Output>({
   control,
   name,
   error,
+  onNext,
   ...rest
 }: Props<Values, Output>): ReactElement {
   const {
@@ -29,6 +32,11 @@ export default function FormField<Values extends FieldValues, Output>({
   return (
     <Field
       {...rest}
+      {...(onNext && {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: onNext,
+      })}
       ref={ref}
       value={value}
       onChangeText={onChange}

@@ -9,18 +9,21 @@ interface Props {
   hint?: string;
   /** Shown in place of the hint. */
   error?: string;
-  /** A group of choices, which names itself to screen readers. */
+  /** For the control's `aria-describedby`. */
+  noteId?: string;
+  /** An input or a group of choices, which names itself to screen readers. */
   children: ReactNode;
 }
 
-/** Gives choices in a form the label and the note that a Field has. */
+/** A control in a form, between its label and its note. */
 export default function Labelled({
   label,
   hint,
   error,
+  noteId,
   children,
 }: Props): ReactElement {
-  const note = error ?? hint;
+  const note = error || hint;
   useAnnouncement(error);
   return (
     <View style={styles.group}>
@@ -30,6 +33,7 @@ export default function Labelled({
       {children}
       {note ? (
         <AppText
+          id={noteId}
           role={error ? 'alert' : undefined}
           color={error ? 'bad' : 'second'}
         >

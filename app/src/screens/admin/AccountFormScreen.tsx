@@ -4,7 +4,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
 import FormField from '../../components/FormField';
 import Labelled from '../../components/Labelled';
 import Notice from '../../components/Notice';
@@ -63,11 +62,6 @@ export default function AccountFormScreen({
     firstField: 'fullName',
   });
   const student = role.value === 'student';
-  const moveTo = (field: 'email' | 'studentNo'): TextInputProps => ({
-    returnKeyType: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => form.setFocus(field),
-  });
 
   return (
     <Page
@@ -100,15 +94,14 @@ export default function AccountFormScreen({
         </Labelled>
         <FormField
           {...TYPED_AS_IS}
-          {...moveTo('email')}
           control={control}
           name="fullName"
           label={t('admin.account.fullName')}
           autoCapitalize="words"
+          onNext={() => form.setFocus('email')}
         />
         <FormField
           {...TYPED_AS_IS}
-          {...(student && moveTo('studentNo'))}
           control={control}
           name="email"
           label={t('admin.account.email')}
@@ -117,6 +110,7 @@ export default function AccountFormScreen({
           )}
           inputMode="email"
           autoCapitalize="none"
+          onNext={student ? () => form.setFocus('studentNo') : undefined}
         />
         {student && (
           <FormField

@@ -55,9 +55,7 @@ export default function SectionFormScreen({
           hint={t('admin.section.nameHint')}
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('grade')}
+          onNext={() => form.setFocus('grade')}
         />
         <FormField
           control={form.control}

@@ -72,9 +72,7 @@ export default function DetailsScreen({ navigation }: Props): ReactElement {
           hint={t('upload.details.nameHint')}
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('date')}
+          onNext={() => form.setFocus('date')}
         />
         <TypeChoice />
         <FormField
