@@ -1,10 +1,10 @@
 import type { Exam } from '@exam-results/core/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import ExamRow from '../../components/Admin/ExamRow';
 import OfflineReason from '../../components/OfflineReason';
 import { QueryStatus } from '../../components/QueryView';
 import RowList from '../../components/RowList';
-import ExamRow from '../../components/Staff/ExamRow';
 import ListHeading from '../../components/Staff/ListHeading';
 import { useExams } from '../../hooks/queries/useStaffLists';
 import { useRefresh } from '../../hooks/useRefresh';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { AfterSave, Saving } from '../../components/Staff/SaveButtons';
+import type { AfterSave, Saving } from '../../components/Admin/SaveButtons';
 import { errorText } from '../../i18n/errorText';
 import { showToast, useOffline } from '../../store';
 import {

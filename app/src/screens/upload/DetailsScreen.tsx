@@ -9,7 +9,7 @@ import Notice from '../../components/Notice';
 import OfflineReason from '../../components/OfflineReason';
 import Page from '../../components/Page';
 import FormCard from '../../components/Staff/FormCard';
-import SendProgress from '../../components/Staff/SendProgress';
+import SendProgress from '../../components/Upload/SendProgress';
 import { usePreviewUpload } from '../../hooks/mutations/usePreviewUpload';
 import { useFormats } from '../../hooks/useFormats';
 import { errorText } from '../../i18n/errorText';

@@ -10,7 +10,7 @@ import { QueryStatus } from '../../components/QueryView';
 import RowList from '../../components/RowList';
 import ListHeading from '../../components/Staff/ListHeading';
 import RowAction from '../../components/Staff/RowAction';
-import UploadRow from '../../components/Staff/UploadRow';
+import UploadRow from '../../components/Upload/UploadRow';
 import { useUploads } from '../../hooks/queries/useStaffLists';
 import { useMe } from '../../hooks/useMe';
 import { useRefresh } from '../../hooks/useRefresh';

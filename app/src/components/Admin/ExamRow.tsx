@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../hooks/useFormats';
 import Pill from '../Pill';
 import RowCard from '../RowCard';
-import RowAction from './RowAction';
+import RowAction from '../Staff/RowAction';
 
 interface Props {
   exam: Exam;
