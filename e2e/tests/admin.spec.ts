@@ -85,7 +85,7 @@ test.describe('with two exams', () => {
     await admin.upload({ ...SECOND, rows: rowsOf(50, 66) });
     const phone = await newDevice();
     await signIn(phone, server, DENIZ.email);
-    await expect(latestNet(phone)).toContainText(/Falling.*50 \/ 120/);
+    await expect(latestNet(phone)).toContainText(/Falling.*50 \/\s120/);
 
     await signIn(page, server, ADMIN.email);
     await openTab(page, 'Uploads');
@@ -106,7 +106,7 @@ test.describe('with two exams', () => {
       'Applied',
     ]);
     await returnToApp(phone);
-    await expect(latestNet(phone)).toContainText(/Rising.*70 \/ 120/);
+    await expect(latestNet(phone)).toContainText(/Rising.*70 \/\s120/);
   });
 
   test('check 7: a removed exam leaves the graphs and the rankings', async ({

@@ -6,7 +6,8 @@ import { addDeniz, giveExam } from '../harness/student';
 
 /** The words on show that a line break cuts in two. */
 function brokenWords(page: Page): Promise<string[]> {
-  return page.evaluate(() => {
+  return page.evaluate(async () => {
+    await document.fonts.ready;
     const broken = [];
     const texts = document.createTreeWalker(
       document.body,
@@ -83,18 +84,21 @@ test.describe('on a narrow phone', () => {
     expect((await options.last().boundingBox())?.width).toBeLessThan(70);
   });
 
-  test.describe('in Turkish', () => {
+  test.describe('in Turkish at 200% text', () => {
     test.use({ locale: 'tr-TR' });
-
-    test('Coach breaks no word at 200% text', async ({
-      admin,
-      page,
-      server,
-      context,
-    }) => {
+    test.beforeEach(async ({ page, context }) => {
       const browser = await context.newCDPSession(page);
       await browser.send('Page.enable');
       await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    });
+
+    test('the first steps break no word', async ({ page, server }) => {
+      await signIn(page, server, ADMIN.email);
+      await expect(page.getByText('Hesapları oluşturun')).toBeVisible();
+      expect(await brokenWords(page)).toEqual([]);
+    });
+
+    test('Coach breaks no word', async ({ admin, page, server }) => {
       await addDeniz(admin);
       const { consent, generate, days } = await openCoach(page, server, 'Koç');
       await expect(page.getByRole('heading', { level: 1 })).toHaveCSS(

@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { radius, space, useColors } from '../../theme';
+import { radius, space, useColors, useCramped } from '../../theme';
 import AppText from '../AppText';
 import Button, { ButtonPair } from '../Button';
 import Notice from '../Notice';
@@ -48,6 +48,7 @@ export default function Dialog({
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const cramped = useCramped();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -80,7 +81,11 @@ export default function Dialog({
           >
             <View style={styles.head}>
               <Icon size={32} color={destructive ? colors.bad : colors.text} />
-              <AppText variant="subheading" level={1} align="center">
+              <AppText
+                variant={cramped ? 'rowTitle' : 'subheading'}
+                level={1}
+                align="center"
+              >
                 {title}
               </AppText>
             </View>

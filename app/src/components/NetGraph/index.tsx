@@ -36,8 +36,8 @@ interface Props {
 const SURROUND = 4 * space.lg;
 /** Over a longer stretch, a day and month no longer say which year. */
 const DAYS_WITHOUT_YEARS = 300;
+/** These four are at normal text size, and grow with it. */
 const FADE_WIDTH = 32;
-/** These three are at normal text size, and grow with it. */
 const LINE_HEIGHT = 16;
 const AXIS_WIDTH = 28;
 const DATE_WIDTH = 48;
@@ -142,13 +142,13 @@ export default function NetGraph({ stats, onOpen }: Props): ReactElement {
             <>
               <EdgeFade
                 side="left"
-                width={FADE_WIDTH}
+                width={FADE_WIDTH * scale}
                 scrolled={scrolled}
                 restsAt={0}
               />
               <EdgeFade
                 side="right"
-                width={FADE_WIDTH}
+                width={FADE_WIDTH * scale}
                 scrolled={scrolled}
                 restsAt={layout.width - frame.width}
               />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
+import { space, useCramped } from '../../theme';
 import AppText from '../AppText';
 
 /** A student's last net, at the end of a row. */
@@ -12,9 +13,10 @@ export default function NetFigure({
 }): ReactElement | null {
   const { t } = useTranslation();
   const formats = useFormats();
+  const cramped = useCramped();
   if (net === null) return null;
   return (
-    <View>
+    <View style={cramped && styles.inLine}>
       <AppText variant="button" align="right">
         {formats.number(net)}
       </AppText>
@@ -24,3 +26,7 @@ export default function NetFigure({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  inLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+});

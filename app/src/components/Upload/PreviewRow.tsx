@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space, useColors, useTextScale } from '../../theme';
+import { space, useColors, useCramped, useTextScale } from '../../theme';
 import AppText from '../AppText';
 import type { PreviewLine } from './previewLines';
 
@@ -19,6 +19,7 @@ export default memo(function PreviewRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const cramped = useCramped();
   const minWidth = ROW_NUMBER_WIDTH * useTextScale();
   const { group, groupSize, row, studentNo, note } = line;
   return (
@@ -34,14 +35,18 @@ export default memo(function PreviewRow({
       <View
         accessible
         testID={`${group}-row`}
-        style={[styles.row, { borderColor: colors.rule }]}
+        style={[
+          styles.row,
+          !cramped && styles.across,
+          { borderColor: colors.rule },
+        ]}
       >
         <AppText color="second" style={{ minWidth }}>
           {t('upload.preview.row', { row })}
         </AppText>
         <AppText
           color={group === 'rejected' ? 'bad' : 'text'}
-          style={styles.text}
+          style={!cramped && styles.text}
         >
           {studentNo !== null && (
             <AppText variant="bodyStrong">{studentNo}</AppText>
@@ -57,10 +62,9 @@ export default memo(function PreviewRow({
 const styles = StyleSheet.create({
   heading: { marginTop: space.lg, marginBottom: space.sm },
   row: {
-    flexDirection: 'row',
-    gap: space.sm,
     paddingVertical: space.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  across: { flexDirection: 'row', gap: space.sm },
   text: { flex: 1 },
 });

@@ -11,12 +11,13 @@ import RowCard from '../../components/RowCard';
 import { useAccounts } from '../../hooks/queries/useAccounts';
 import { useSections } from '../../hooks/queries/useStaffLists';
 import type { AdminRoutes } from '../../navigation/staffRoutes';
-import { space } from '../../theme';
+import { space, useCramped } from '../../theme';
 
 /** In place of the exams until there is one: what a new institution does, in order. */
 export default function FirstSteps(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<AdminRoutes>>();
+  const cramped = useCramped();
   const sectionCount = useSections().data?.length ?? 0;
   const accountCount = useAccounts().data?.total ?? 0;
   const steps = [
@@ -43,7 +44,7 @@ export default function FirstSteps(): ReactElement {
       {steps.map(({ name, route, begun }, index) => (
         <RowCard
           key={name}
-          leading={<Disc text={String(index + 1)} size={40} />}
+          leading={!cramped && <Disc text={String(index + 1)} size={40} />}
           title={t(`admin.firstSteps.${name}`)}
           subtitle={t(`admin.firstSteps.${name}Text`)}
           badges={begun && <Pill icon={Check} tone="good" label={begun} />}

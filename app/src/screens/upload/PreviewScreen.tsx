@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useIsMutating } from '@tanstack/react-query';
+import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
@@ -36,6 +37,7 @@ export default function PreviewScreen({ navigation }: Props): ReactElement {
     if (sending) return <Skeleton />;
     return (
       <EmptyState
+        icon={Eraser}
         title={t('upload.preview.cleared.title')}
         text={t('upload.preview.cleared.text')}
       >
