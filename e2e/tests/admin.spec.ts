@@ -1,5 +1,6 @@
 import {
   ADMIN,
+  Api,
   expect,
   expectAccessible,
   openTab,
@@ -167,6 +168,27 @@ test.describe('with two exams', () => {
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await button(page, 'Back').click();
     await expect(rows).not.toContainText('Deactivated');
+  });
+
+  test('an open form closes when its own account is deleted, and not for another’s deletion', async ({
+    page,
+    server,
+  }) => {
+    await signIn(page, server, ADMIN.email);
+    await openTab(page, 'Accounts');
+    await button(page, /Deniz Yalçın/).click();
+    await field(page, 'Full name').fill('Deniz Can Yalçın');
+    await (await Api.signIn(server, 's1002@example.com')).call('DELETE', '/me');
+    await returnToApp(page);
+    await expect(page.getByTestId('account-row')).toHaveCount(3);
+    await expect(field(page, 'Full name')).toHaveValue('Deniz Can Yalçın');
+
+    await (await Api.signIn(server, DENIZ.email)).call('DELETE', '/me');
+    await returnToApp(page);
+    await expect(page.getByText('This account was deleted')).toBeVisible();
+    await expect(field(page, 'Full name')).toHaveCount(0);
+    await button(page, 'Back').click();
+    await expect(page.getByTestId('account-row')).toHaveCount(2);
   });
 
   test('a section is renamed, and offline every change is disabled with the reason', async ({

@@ -1,10 +1,12 @@
 import { ROLES } from '@exam-results/core/constants';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import SaveButtons from '../../components/Admin/SaveButtons';
+import EmptyState from '../../components/EmptyState';
 import FormField from '../../components/FormField';
 import Labelled from '../../components/Labelled';
 import Notice from '../../components/Notice';
@@ -13,6 +15,7 @@ import Segments from '../../components/Segments';
 import FormCard from '../../components/Staff/FormCard';
 import TitleBar from '../../components/TitleBar';
 import { useSaveAccount } from '../../hooks/mutations/useStaffWrites';
+import { useWasDeleted } from '../../hooks/queries/useWasDeleted';
 import type { AdminRoutes } from '../../navigation/staffRoutes';
 import LeaveGuard from '../staff/LeaveGuard';
 import {
@@ -63,15 +66,22 @@ export default function AccountFormScreen({
   });
   const student = role.value === 'student';
 
+  const deleted = useWasDeleted(account);
+  const header = (
+    <TitleBar
+      title={t(account ? 'admin.account.edit' : 'admin.accounts.new')}
+      onBack={() => navigation.goBack()}
+    />
+  );
+
+  if (deleted)
+    return (
+      <Page header={header}>
+        <EmptyState icon={UserX} title={t('admin.account.deleted')} />
+      </Page>
+    );
   return (
-    <Page
-      header={
-        <TitleBar
-          title={t(account ? 'admin.account.edit' : 'admin.accounts.new')}
-          onBack={() => navigation.goBack()}
-        />
-      }
-    >
+    <Page header={header}>
       {account?.active === false && (
         <Notice tone="caution" text={t('admin.account.isDeactivated')} />
       )}
