@@ -18,7 +18,8 @@ function brokenWords(page: Page): Promise<string[]> {
         const range = new Range();
         range.setStart(text, word.index);
         range.setEnd(text, word.index + word[0].length);
-        if (range.getClientRects().length > 1) broken.push(word[0]);
+        const tops = Array.from(range.getClientRects(), ({ top }) => top);
+        if (new Set(tops).size > 1) broken.push(word[0]);
       }
     return broken;
   });
