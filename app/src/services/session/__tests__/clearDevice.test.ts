@@ -1,7 +1,7 @@
 import { ERASURE_HEADER } from '@exam-results/core/constants';
 import { QueryObserver } from '@tanstack/react-query';
 import { beginSession, clearDevice, recheckSession, resumeSession } from '..';
-import { SIGNED_OUT, useConnection, useSession } from '../../../store';
+import { SIGNED_OUT, useSession } from '../../../store';
 import { exchange, jsonOf } from '../../api';
 import { clearFiles } from '../../device/files';
 import { storage } from '../../device/storage';
