@@ -235,13 +235,25 @@ test('scrolling reaches the accounts past the first 100, and an edit there shows
     page.getByText('106 accounts').filter({ visible: true }),
   ).toBeVisible();
   const rows = page.getByTestId('account-row');
+  await rows.first().hover();
   await expect(async () => {
-    await rows.last().scrollIntoViewIfNeeded();
+    await page.mouse.wheel(0, 2000);
     expect(await rows.last().textContent()).toContain('Student 1105');
   }).toPass({ intervals: [50] });
   await expect(button(page, 'Show more')).toHaveCount(0);
 
-  await rows.last().click();
+  await rows.last().scrollIntoViewIfNeeded();
+  // A tap as the list is still moving, so that its last scroll event comes when it is hidden.
+  await rows.last().evaluate(
+    (row: HTMLElement) =>
+      new Promise(tapped => {
+        document.addEventListener('scroll', () => tapped(row.click()), {
+          capture: true,
+          once: true,
+        });
+        row.closest('[tabindex]:not([data-testid])')?.scrollBy(0, -5);
+      }),
+  );
   await field(page, 'Full name').fill('Student 1105 Er');
   await button(page, 'Save').click();
   await expect(rows.filter({ hasText: 'Student 1105 Er' })).toBeInViewport();

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { space } from '../../theme';
 import { useScrollProps, type Refresh } from '../Page/useScrollProps';
 
@@ -22,6 +28,24 @@ interface Props<T> {
 
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
+}
+
+/**
+ * A browser reports a scroll once more just after it ends. If a tap has hidden the screen by then,
+ * the offset reads 0, and the list would come back with no rows where it really stands.
+ */
+function scrollerOf({
+  onScroll,
+  ...props
+}: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return (
+    <ScrollView
+      {...props}
+      onScroll={event => {
+        if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event);
+      }}
+    />
+  );
 }
 
 /** A virtualised list, as the child of `<Page scroll={false}>`. */
@@ -47,6 +71,7 @@ export default function RowList<T>({
       ListFooterComponent={footer && <View style={styles.foot}>{footer}</View>}
       ListEmptyComponent={items && empty}
       onEndReached={onEndReached}
+      renderScrollComponent={scrollerOf}
       windowSize={9}
     />
   );
