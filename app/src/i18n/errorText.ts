@@ -34,8 +34,11 @@ export function errorText(t: TFunction, error: unknown): string {
       cells: cells.join(', '),
       expected: expected.join(', '),
     });
+  const quoted = names.map(name => `“${name}”`).join(', ');
+  if (error.code === 'repeated_columns' && details.row)
+    return t('errors.secondHeader', { row: details.row, names: quoted });
   return t(`errors.codes.${error.code}`, {
-    names: names.map(name => `“${name}”`).join(', '),
+    names: quoted,
     expected: expected.join(', '),
     foundType: details.foundType,
     losingCount: details.losingCount,

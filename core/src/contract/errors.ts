@@ -45,7 +45,7 @@ export const ERROR_STATUS = {
   unknown_headers: 422,
   /** `names` of the columns */
   missing_columns: 422,
-  /** `names` of the columns */
+  /** `names` of the columns, and the `row` if they are in a second header */
   repeated_columns: 422,
   /** `foundType` */
   wrong_exam_type: 422,
@@ -64,6 +64,7 @@ export interface ErrorDetails {
   fields?: string[];
   names?: string[];
   expected?: string[];
+  row?: number;
   foundType?: string;
   losingCount?: number;
   retryAfterMinutes?: number;

@@ -106,6 +106,11 @@ describe('columns', () => {
     for (const name of names) expect(error.message).toContain(name);
   });
 
+  test('a second header is told apart by its row', () => {
+    const reversed = [...TYT].reverse();
+    expect(errorOf(read([TYT, ROW, reversed])).details.row).toBe(3);
+  });
+
   test('an unknown header comes with the expected ones', () => {
     const error = errorOf(read([[...TYT, 'Sınıf']]));
     expect(error.details?.expected).toEqual(TYT);

@@ -121,6 +121,7 @@ export function secondHeader(row: number, names: readonly string[]): Refusal {
     names,
     list =>
       `Row ${row} repeats the header with other columns: ${list}. Put every student under one header.`,
+    { row },
   );
 }
 
