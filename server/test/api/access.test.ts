@@ -51,6 +51,7 @@ const CALLS = [
   ['GET /exams', ['admin']],
   ['POST /exams/{id}/remove', ['admin']],
   ['GET /accounts', ['admin']],
+  ['GET /accounts/{id}', ['admin']],
   [
     'POST /accounts',
     ['admin'],

@@ -27,6 +27,9 @@ test('an account is stored tidied, with its sections in the order given', async 
     active: true,
     aiConsent: false,
   });
+  expect(await admin.get(`/accounts/${created.id}`)).toEqual(created);
+  expect(await admin.items('/accounts?q=ece')).toEqual([created]);
+  expect(await admin.outcome('GET', '/accounts/none')).toBe('404 not_found');
   expect(await admin.ok('PATCH', `/accounts/${created.id}`, {})).toEqual(
     created,
   );

@@ -1,7 +1,7 @@
-import type { AccountList, User } from '@exam-results/core/contract';
+import type { User } from '@exam-results/core/contract';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { api } from '../../services/api';
+import { api, failedWith } from '../../services/api';
 import { useSession } from '../../store';
 
 /** For a screen that holds its own copy of an account: after each deletion, asks if it was this one. */
@@ -13,11 +13,14 @@ export function useWasDeleted(account: User | undefined): boolean {
     queryKey: ['accountExists', account?.id],
     enabled: mark !== markAtStart && !deleted,
     queryFn: account
-      ? async ({ signal }) => {
-          // All of them, since a search would also miss an account that was edited.
-          const { items } = await api.get<AccountList>('/accounts', { signal });
-          return items.some(({ id }) => id === account.id);
-        }
+      ? ({ signal }) =>
+          api.get<User>(`/accounts/${account.id}`, { signal }).then(
+            () => true,
+            (error: unknown) => {
+              if (failedWith(error, 'not_found')) return false;
+              throw error;
+            },
+          )
       : skipToken,
     gcTime: 0,
     meta: { saved: false },

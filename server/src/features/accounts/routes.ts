@@ -13,7 +13,7 @@ import type { Context } from '../../context';
 import { answers, type Api } from '../../http/api';
 import { profileOf, studentOverview } from './profile';
 import { searchAccounts } from './search';
-import { insertAccount, updateAccount } from './service';
+import { accountById, insertAccount, updateAccount } from './service';
 
 export function accountRoutes(app: Api, context: Context): void {
   const { db, clock } = context;
@@ -52,6 +52,19 @@ export function accountRoutes(app: Api, context: Context): void {
       },
     },
     ({ query }) => db.read(tx => searchAccounts(tx, query)),
+  );
+
+  app.get(
+    '/accounts/:id',
+    {
+      config: { roles: ['admin'] },
+      schema: {
+        summary: 'One account',
+        params: idParams,
+        response: answers(userSchema),
+      },
+    },
+    ({ params }) => db.read(tx => accountById(tx, params.id)),
   );
 
   app.post(

@@ -114,6 +114,20 @@ export async function insertAccount(
   return placeInSections(db, user, account.sectionIds ?? []);
 }
 
+async function rowById(db: Queries, id: string): Promise<UserRow> {
+  const user = await findUser(db, 'id', id);
+  if (!user) throw new Refusal('not_found', 'There is no such account.');
+  return user;
+}
+
+const sectionIdsOf = async (db: Queries, user: UserRow): Promise<string[]> =>
+  (await sectionsOf(db, user.key)).map(section => section.id);
+
+export async function accountById(db: Queries, id: string): Promise<User> {
+  const user = await rowById(db, id);
+  return toUser(user, await sectionIdsOf(db, user));
+}
+
 const isActiveAdmin = ({ role, active }: Columns): boolean =>
   role === 'admin' && active === 1;
 
@@ -124,11 +138,8 @@ export function updateAccount(
   patch: AccountPatch,
 ): Promise<User> {
   return db.write(async tx => {
-    const before = await findUser(tx, 'id', id);
-    if (!before) throw new Refusal('not_found', 'There is no such account.');
-    const sectionIds =
-      patch.sectionIds ??
-      (await sectionsOf(tx, before.key)).map(section => section.id);
+    const before = await rowById(tx, id);
+    const sectionIds = patch.sectionIds ?? (await sectionIdsOf(tx, before));
     const after = await checkedColumns(
       tx,
       { ...toUser(before, sectionIds), ...patch },
