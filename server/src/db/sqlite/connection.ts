@@ -14,7 +14,6 @@ export function connect(file: string): Sqlite.Database {
       pragma journal_mode = wal;
       pragma synchronous = full;
       pragma foreign_keys = on;
-      pragma cache_size = -32000;
       pragma wal_autocheckpoint = 16000;
       pragma journal_size_limit = 67108864;
     `);
