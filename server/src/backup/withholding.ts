@@ -1,7 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { groupBy } from '../collections';
 import type { Queries } from '../db/database';
-import { sameExam, type ExamRow } from '../features/uploads/queries';
+import {
+  insertExam,
+  sameExam,
+  type ExamRow,
+} from '../features/uploads/queries';
 
 /** The students who deleted their results, and the exams that must never reach one of them again. */
 export interface Withholding {
@@ -26,27 +29,6 @@ export async function withholdingOf(db: Queries): Promise<Withholding> {
   return { students, exams };
 }
 
-/** An exam with no upload is in no list, and its first upload makes version 1. */
-function addWithoutUpload(
-  db: Queries,
-  { type, date, name, folded_name }: ExamRow,
-): Promise<ExamRow> {
-  return db
-    .insertInto('exams')
-    .values({
-      id: randomUUID(),
-      type,
-      date,
-      name,
-      folded_name,
-      version: 0,
-      oldest_restorable: 1,
-      revision: 1,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
 /**
  * Teachers upload again the exams that a restore lost. The restored database has to know those
  * exams, or they would count as new and bring back results that were deleted.
@@ -58,12 +40,14 @@ export async function keepWithheld(
   const byLastExam = groupBy(live.students, one => one.withheld_through);
   let through = 0;
   for (const exam of live.exams) {
+    const identity = {
+      exam_type: exam.type,
+      exam_date: exam.date,
+      exam_name: exam.name,
+    };
+    // An exam with no upload is in no list, and its first upload makes version 1.
     const restored =
-      (await sameExam(db, {
-        exam_type: exam.type,
-        exam_date: exam.date,
-        exam_name: exam.name,
-      })) ?? (await addWithoutUpload(db, exam));
+      (await sameExam(db, identity)) ?? (await insertExam(db, identity, 0));
     through = Math.max(through, restored.key);
     for (const { id } of byLastExam.get(exam.key) ?? []) {
       await db

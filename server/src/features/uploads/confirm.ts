@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { PREVIEW_MINUTES } from '@exam-results/core/constants';
 import type { Confirmation } from '@exam-results/core/contract';
-import { foldName } from '@exam-results/core/text';
 import type { Queries } from '../../db/database';
 import { Refusal } from '../../errors';
 import type { Clock } from '../../time';
@@ -10,6 +8,7 @@ import { recordReachedSections } from '../stats/sectionExams';
 import { recalculate } from '../stats/standings';
 import {
   findUpload,
+  insertExam,
   liveUploadOf,
   losingCount,
   previewCutoff,
@@ -25,22 +24,7 @@ function nextVersion(
   upload: UploadRow,
 ): Promise<ExamRow> {
   const name = upload.exam_name;
-  if (!exam) {
-    return db
-      .insertInto('exams')
-      .values({
-        id: randomUUID(),
-        type: upload.exam_type,
-        date: upload.exam_date,
-        name,
-        folded_name: foldName(name),
-        version: 1,
-        oldest_restorable: 1,
-        revision: 1,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-  }
+  if (!exam) return insertExam(db, upload, 1);
   const version = exam.version + 1;
   const revival = exam.removed_at
     ? { name, oldest_restorable: version, removed_at: null, removed_by: null }

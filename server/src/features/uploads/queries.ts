@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { PREVIEW_MINUTES } from '@exam-results/core/constants';
 import { foldName } from '@exam-results/core/text';
 import type { Expression, Selectable } from 'kysely';
@@ -9,9 +10,11 @@ export type UploadRow = Selectable<UploadTable>;
 export type ExamRow = Selectable<ExamTable>;
 
 /** An exam is known by its type, its date and its folded name. */
+type ExamIdentity = Pick<UploadRow, 'exam_type' | 'exam_date' | 'exam_name'>;
+
 export function sameExam(
   db: Queries,
-  upload: Pick<UploadRow, 'exam_type' | 'exam_date' | 'exam_name'>,
+  upload: ExamIdentity,
 ): Promise<ExamRow | undefined> {
   return db
     .selectFrom('exams')
@@ -24,6 +27,27 @@ export function sameExam(
       }),
     )
     .executeTakeFirst();
+}
+
+export function insertExam(
+  db: Queries,
+  { exam_type, exam_date, exam_name }: ExamIdentity,
+  version: number,
+): Promise<ExamRow> {
+  return db
+    .insertInto('exams')
+    .values({
+      id: randomUUID(),
+      type: exam_type,
+      date: exam_date,
+      name: exam_name,
+      folded_name: foldName(exam_name),
+      version,
+      oldest_restorable: 1,
+      revision: 1,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export function findUpload(
