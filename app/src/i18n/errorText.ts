@@ -8,8 +8,6 @@ import { ApiError } from '../services/api/ApiError';
 import en from '../locales/en';
 
 const MB = 1024 * 1024;
-/** How the server names a column that has no header: by its header's cell, as in `[N1]`. */
-const EMPTY_HEADER = /^\[([A-Z]+\d+)\]$/;
 
 function isNamedField(field: string): field is keyof typeof en.errors.fields {
   return field in en.errors.fields;
@@ -24,14 +22,9 @@ export function errorText(t: TFunction, error: unknown): string {
     .map(field => t(`errors.fields.${field}`));
   if (error.code === 'invalid_input' && fieldNames.length > 0)
     return t('errors.invalidFields', { fields: fieldNames.join(', ') });
-  const cells = names.flatMap(name => EMPTY_HEADER.exec(name)?.[1] ?? []);
-  if (
-    error.code === 'unknown_headers' &&
-    cells.length > 0 &&
-    cells.length === names.length
-  )
+  if (details.cells)
     return t('errors.unnamedColumns', {
-      cells: cells.join(', '),
+      cells: details.cells.join(', '),
       expected: expected.join(', '),
     });
   const quoted = names.map(name => `“${name}”`).join(', ');

@@ -41,7 +41,7 @@ export const ERROR_STATUS = {
   /** `names` of the sheets */
   several_sheets: 422,
   no_rows: 422,
-  /** `names` of the headers, `expected` */
+  /** `names` of the headers, `expected`, and the `cells` if those headers are empty */
   unknown_headers: 422,
   /** `names` of the columns */
   missing_columns: 422,
@@ -64,6 +64,7 @@ export interface ErrorDetails {
   fields?: string[];
   names?: string[];
   expected?: string[];
+  cells?: string[];
   row?: number;
   foundType?: string;
   losingCount?: number;

@@ -41,6 +41,7 @@ describe.each(['en', 'tr'])('in %s', language => {
   test('columns without a header are named by their cells', () => {
     const error = new ApiError('unknown_headers', 422, {
       names: ['[N1]', '[AB3]'],
+      cells: ['N1', 'AB3'],
       expected: ['Fen_D'],
     });
     expect(errorText(t, error)).toMatch(/: N1, AB3\. .*Fen_D/);

@@ -95,7 +95,7 @@ export function unnamedColumns(
     addresses.map(address => `[${address}]`),
     list =>
       `There are values under the empty header cells ${list}. Give these columns their headers, or delete them.`,
-    { expected: sheetHeaders(exam) },
+    { expected: sheetHeaders(exam), cells: addresses.slice(0, MOST_NAMES) },
   );
 }
 
