@@ -2,8 +2,8 @@ import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { build } from 'esbuild';
 
-/** Bundles the command and its worker threads into the folder given, or `dist` at the root. */
-const outdir = resolve(import.meta.dirname, process.argv[2] ?? '../dist');
+/** Bundles the command and its worker threads into `dist` at the root. */
+const outdir = resolve(import.meta.dirname, '../dist');
 
 // Shared chunks are named by their content, so old ones would pile up.
 mkdirSync(outdir, { recursive: true });
