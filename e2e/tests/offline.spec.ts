@@ -1,4 +1,5 @@
 import {
+  ADMIN,
   expect,
   expectAccessible,
   openTab,
@@ -92,6 +93,26 @@ test.describe('with the service worker, which keeps the page itself', () => {
       await expect(tab.locator('body')).not.toContainText('Deniz');
     }
     expect(await storedText(page)).not.toMatch(/Deniz|1001@|TYT|token|\/me/);
+  });
+
+  test('a tab left open forgets the last user, and leaves the next one signed in', async ({
+    page,
+    server,
+    context,
+  }) => {
+    const oldTab = await context.newPage();
+    await oldTab.goto(page.url());
+    await expect(latestNet(oldTab)).toBeVisible();
+    await openTab(page, 'Profile');
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await signIn(page, server, ADMIN.email);
+    await returnToApp(oldTab);
+    await expect(
+      oldTab.getByRole('button', { name: 'Send code' }),
+    ).toBeVisible();
+    await expect(oldTab.locator('body')).not.toContainText('Deniz');
+    await page.reload();
+    await expect(page.getByText(ADMIN.fullName)).toBeVisible();
   });
 
   test('a cache that was not refreshed for 30 days is gone', async ({

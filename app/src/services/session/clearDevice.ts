@@ -16,11 +16,12 @@ const CACHE_MS = CACHE_DAYS * 24 * 60 * 60 * 1000;
 
 /**
  * - `everything`: the cache, all files and the token. For signing out, a deleted account and a 401.
+ * - `ownSession`: the same, but for the stored token, which is now another browser tab's.
  * - `data`: the files that the app made and every cached answer but the account itself. For deleted
  *   results or reports. A workbook being uploaded stays: it is the teacher's, and not the server's.
  * - `expired`: the answers not refreshed for 30 days and, if there are any, the files that the app made.
  */
-type Scope = 'everything' | 'data' | 'expired';
+type Scope = 'everything' | 'ownSession' | 'data' | 'expired';
 
 let session = new AbortController();
 
@@ -71,15 +72,14 @@ export async function clearDevice(
   )
     return;
   // The token goes first: a launch without one finishes whatever a crash cut short.
-  const removals =
-    scope === 'everything'
-      ? [inTurn(forgetToken), inTurn(() => clearFiles('picked'))]
-      : [];
+  const removals = scope === 'everything' ? [inTurn(forgetToken)] : [];
+  const ending = scope === 'everything' || scope === 'ownSession';
+  if (ending) removals.push(inTurn(() => clearFiles('picked')));
   removals.push(
     removeSavedCache(),
     inTurn(() => clearFiles('made')),
   );
-  if (scope === 'everything') endSession(farewell);
+  if (ending) endSession(farewell);
   else dropAnswers(DOOMED[scope]);
   // One store failing must not spare the others.
   await Promise.allSettled(removals);

@@ -24,14 +24,14 @@ export async function resumeSession(): Promise<void> {
   useSession.setState({ ready: true });
 }
 
-/** On returning to the app: the cache may have expired, or another browser tab may have signed out. */
+/** On returning to the app: the cache may have expired, or another browser tab may have signed out or in. */
 export async function recheckSession(): Promise<void> {
   const { token } = useSession.getState();
   if (token === null) return;
   await clearDevice('expired');
   const stored = await readToken().catch(() => token);
   if (stored !== token && useSession.getState().token === token)
-    await clearDevice('everything', 'sessionEnded');
+    await clearDevice('ownSession', 'sessionEnded');
 }
 
 export async function beginSession({ token, user }: SignIn): Promise<void> {
