@@ -64,10 +64,11 @@ test.each([
       'Bearer key',
     ]);
     expect(rest).toEqual({ model: 'local', max_tokens: 2000 });
-    expect(response_format.json_schema.schema.required).toEqual([
-      'assessment',
-      'plan',
-    ]);
+    const { required, properties } = response_format.json_schema.schema;
+    expect(required).toEqual(['assessment', 'plan']);
+    expect(
+      properties.plan.prefixItems.map(entry => entry.properties.day.const),
+    ).toEqual([1, 2, 3, 4, 5, 6, 7]);
     expect(messages.map(message => message.content)).toEqual([
       expect.stringContaining(wording),
       '{"examType":"AYT","subjectRates":{"biyoloji":0,"matematik":50,"fizik":50,"kimya":100},"nets":[39]}',

@@ -35,7 +35,10 @@ export function instructionsFor(
   return WORDING[language](questionTotal(exam), subjects.join(', ')).join('\n');
 }
 
-/** Kept to the JSON Schema words that llama.cpp and Ollama both turn into a grammar. */
+/**
+ * llama.cpp and Ollama turn this into a grammar, so that even a weak model cannot skip a day.
+ * It is kept to the JSON Schema words that both know.
+ */
 export function answerSchemaFor({ subjectRates }: Figures): object {
   const record = (properties: object): object => ({
     type: 'object',
@@ -43,18 +46,21 @@ export function answerSchemaFor({ subjectRates }: Figures): object {
     required: Object.keys(properties),
     additionalProperties: false,
   });
+  const text = { type: 'string', minLength: 1 };
   return record({
-    assessment: { type: 'string' },
+    assessment: text,
     plan: {
       type: 'array',
       minItems: PLAN_DAYS,
       maxItems: PLAN_DAYS,
-      items: record({
-        day: { type: 'integer', minimum: 1, maximum: PLAN_DAYS },
-        subjectKey: { type: 'string', enum: Object.keys(subjectRates) },
-        minutes: { type: 'integer', minimum: 15, maximum: 180 },
-        task: { type: 'string' },
-      }),
+      prefixItems: Array.from({ length: PLAN_DAYS }, (_, at) =>
+        record({
+          day: { const: at + 1 },
+          subjectKey: { type: 'string', enum: Object.keys(subjectRates) },
+          minutes: { type: 'integer', minimum: 15, maximum: 180 },
+          task: text,
+        }),
+      ),
     },
   });
 }
