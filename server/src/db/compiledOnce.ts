@@ -32,6 +32,12 @@ const inlineConstants: KyselyPlugin = {
   transformResult: ({ result }) => Promise.resolve(result),
 };
 
+const names = new Map<string, string>();
+
+/** Only the SQL of a `compiledOnce` query has one. */
+export const statementName = (text: string): string | undefined =>
+  names.get(text);
+
 /**
  * For the queries of the busiest calls, where building the SQL costs more than running it.
  * `build` runs once for each kind of database, with `arg(name)` in place of each value. Any other
@@ -52,6 +58,7 @@ export function compiledOnce<Args extends Record<string, string | number>, Row>(
         .withPlugin(inlineConstants)
         .compile();
       byAdapter.set(executor.adapter.constructor, query);
+      names.set(query.sql, `compiled_${names.size}`);
     }
     const parameters = query.parameters.map(value =>
       value instanceof Slot ? args[value.name] : value,

@@ -5,6 +5,7 @@ import type { Database } from '../database';
 import type { Tables } from '../tables';
 import { oneAtATime } from '../oneAtATime';
 import { compactPostgres } from './compact';
+import { preparing } from './preparing';
 
 /** Any number will do, as long as every process uses the same. */
 const WRITE_LOCK = 4_207_311;
@@ -24,7 +25,9 @@ export async function openPostgres(
   pool.on('error', () => undefined);
   pool.on('connect', client => client.on('error', () => undefined));
 
-  const direct = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const direct = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: preparing(pool) }),
+  });
   try {
     await sql`select 1`.execute(direct);
   } catch (error) {
