@@ -16,7 +16,7 @@ const CACHE_MS = CACHE_DAYS * 24 * 60 * 60 * 1000;
 
 /**
  * - `everything`: the cache, all files and the token. For signing out, a deleted account and a 401.
- * - `ownSession`: the same, but for the stored token, which is now another browser tab's.
+ * - `ownSession`: the same, except that the stored token stays. For when another browser tab changed it.
  * - `data`: the files that the app made and every cached answer but the account itself. For deleted
  *   results or reports. A workbook being uploaded stays: it is the teacher's, and not the server's.
  * - `expired`: the answers not refreshed for 30 days and, if there are any, the files that the app made.
