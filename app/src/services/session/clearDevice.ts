@@ -7,7 +7,7 @@ import {
   type Farewell,
 } from '../../store';
 import { clearFiles } from '../device/files';
-import { forgetToken } from '../device/tokenVault';
+import { forgetToken, readToken } from '../device/tokenVault';
 import { ME_KEY, queryClient } from '../queryClient';
 import { inTurn, removeSavedCache, startSavingCache } from './savedCache';
 
@@ -16,12 +16,11 @@ const CACHE_MS = CACHE_DAYS * 24 * 60 * 60 * 1000;
 
 /**
  * - `everything`: the cache, all files and the token. For signing out, a deleted account and a 401.
- * - `ownSession`: the same, except that the stored token stays. For when another browser tab changed it.
  * - `data`: the files that the app made and every cached answer but the account itself. For deleted
  *   results or reports. A workbook being uploaded stays: it is the teacher's, and not the server's.
  * - `expired`: the answers not refreshed for 30 days and, if there are any, the files that the app made.
  */
-type Scope = 'everything' | 'ownSession' | 'data' | 'expired';
+type Scope = 'everything' | 'data' | 'expired';
 
 let session = new AbortController();
 
@@ -35,6 +34,12 @@ const DOOMED: Record<'data' | 'expired', (query: Query) => boolean> = {
   expired: ({ state }) =>
     state.data !== undefined && Date.now() - state.dataUpdatedAt > CACHE_MS,
 };
+
+/** A token that another browser tab has stored since belongs to a later sign-in, and stays. */
+async function forgetOwnToken(own: string | null): Promise<void> {
+  const stored = own && (await readToken().catch(() => null));
+  if (stored === null || stored === own) await forgetToken();
+}
 
 function endSession(farewell: Farewell | null): void {
   session.abort();
@@ -71,15 +76,20 @@ export async function clearDevice(
     !queryClient.getQueryCache().getAll().some(DOOMED.expired)
   )
     return;
+  const { token } = useSession.getState();
   // The token goes first: a launch without one finishes whatever a crash cut short.
-  const removals = scope === 'everything' ? [inTurn(forgetToken)] : [];
-  const ending = scope === 'everything' || scope === 'ownSession';
-  if (ending) removals.push(inTurn(() => clearFiles('picked')));
+  const removals =
+    scope === 'everything'
+      ? [
+          inTurn(() => forgetOwnToken(token)),
+          inTurn(() => clearFiles('picked')),
+        ]
+      : [];
   removals.push(
     removeSavedCache(),
     inTurn(() => clearFiles('made')),
   );
-  if (ending) endSession(farewell);
+  if (scope === 'everything') endSession(farewell);
   else dropAnswers(DOOMED[scope]);
   // One store failing must not spare the others.
   await Promise.allSettled(removals);

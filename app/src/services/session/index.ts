@@ -31,7 +31,7 @@ export async function recheckSession(): Promise<void> {
   await clearDevice('expired');
   const stored = await readToken().catch(() => token);
   if (stored !== token && useSession.getState().token === token)
-    await clearDevice('ownSession', 'sessionEnded');
+    await clearDevice('everything', 'sessionEnded');
 }
 
 export async function beginSession({ token, user }: SignIn): Promise<void> {

@@ -5,7 +5,7 @@ import { SIGNED_OUT, useSession } from '../../../store';
 import { exchange, jsonOf } from '../../api';
 import { clearFiles } from '../../device/files';
 import { storage } from '../../device/storage';
-import { forgetToken, readToken } from '../../device/tokenVault';
+import { forgetToken, readToken, saveToken } from '../../device/tokenVault';
 import { ME_KEY, queryClient } from '../../queryClient';
 
 jest.mock('../../device/files', () => ({
@@ -106,6 +106,26 @@ describe('clearing everything', () => {
     await settle();
     expect(await onDisk()).toBe('');
     await recheckSession();
+    await expectNothingLeft();
+  });
+
+  test("leaves the token of another tab's later sign-in", async () => {
+    await saveToken('token-2');
+    await expect(answered(401, { code: 'unauthenticated' })).rejects.toThrow(
+      'unauthenticated',
+    );
+    expect(useSession.getState().token).toBeNull();
+    expect(await onDisk()).toBe('');
+    expect(await readToken()).toBe('token-2');
+  });
+
+  test('takes a token that cannot be read just then', async () => {
+    const read = jest
+      .spyOn(jest.requireMock('react-native-keychain'), 'getGenericPassword')
+      .mockRejectedValue(new Error('locked'));
+    await clearDevice('everything');
+    expect(read).toHaveBeenCalled();
+    read.mockRestore();
     await expectNothingLeft();
   });
 
